@@ -1,0 +1,96 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier/flat');
+
+const TEST_FILES = ['**/*.test.js'];
+
+const devImports = {
+  group: ['**/dev/**'],
+  message: 'Production code must not import dev/. The dev entry passes fakes to App.',
+};
+const adapterImports = {
+  regex: '^\\..*/adapters(/|$)',
+  message: 'Only index.js imports src/adapters. Call useAdapters() instead.',
+};
+const nativeModuleImports = {
+  group: [
+    '@notifee/*',
+    '@react-native-firebase/*',
+    'expo-audio',
+    'expo-background-task',
+    'expo-camera',
+    'expo-image-picker',
+    'expo-location',
+    'expo-print',
+    'expo-secure-store',
+    'expo-sharing',
+    'expo-speech',
+    'expo-task-manager',
+    'react-native-maps',
+  ],
+  message: 'Only src/adapters imports this native module.',
+};
+const transportImports = {
+  regex: '^(axios|socket\\.io-client)$|/services/(\\w+Api|apiClient|socket)$',
+  message: 'Screens and components reach the server through a hook in src/hooks.',
+};
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores([
+    'server/',
+    '**/dist/',
+    '**/.expo/',
+    'coverage/',
+    'test-results/',
+    'playwright-report/',
+    'src/services/schema.d.ts',
+  ]),
+  expoConfig,
+  prettierConfig,
+  {
+    files: [...TEST_FILES, 'dev/testing/**'],
+    languageOptions: {
+      globals: Object.fromEntries(
+        'afterAll afterEach beforeAll beforeEach describe expect it jest test'
+          .split(' ')
+          .map((name) => [name, 'readonly']),
+      ),
+    },
+  },
+  {
+    files: ['*.config.js', 'dev/**', 'e2e/**'],
+    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
+  },
+  {
+    // Playwright's fixture callback is named `use`, which this rule takes for React's hook.
+    files: ['e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+  restrictImports(['App.js', 'src/**'], [devImports, adapterImports, nativeModuleImports]),
+  restrictImports(['index.js', 'src/adapters/**'], [devImports]),
+  restrictImports(
+    ['src/screens/**', 'src/components/**'],
+    [devImports, adapterImports, nativeModuleImports, transportImports],
+  ),
+  {
+    files: ['src/screens/**', 'src/components/**', 'src/navigation/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+          message: 'Colour literals belong in src/styles.',
+        },
+      ],
+    },
+  },
+]);
