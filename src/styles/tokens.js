@@ -16,6 +16,7 @@ export const colors = {
   onPrimary: '#0A0A0F',
   text: '#F0EFE8',
   textSecondary: '#A9A7B2',
+  placeholder: '#8B8996',
   white: '#FFFFFF',
   success: '#34C97E',
   warning: '#F2A33C',

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { colors, spacing } from '../styles/tokens';
+import { Banner } from './Banner';
+
+const toastConfig = {
+  // The library keeps a hidden toast mounted, where screen readers would still find it.
+  banner: ({ isVisible, text1, props }) =>
+    isVisible ? <Banner tone={props.tone} message={text1} style={styles.toast} /> : null,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    boxShadow: `0 8px 24px ${colors.scrim}`,
+  },
+});

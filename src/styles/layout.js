@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from './tokens';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  /** The content container of a screen's scroll view or list. */
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+});
