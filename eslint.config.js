@@ -56,7 +56,7 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
-    files: [...TEST_FILES, 'dev/testing/**'],
+    files: [...TEST_FILES, 'testSupport/**'],
     languageOptions: {
       globals: Object.fromEntries(
         'afterAll afterEach beforeAll beforeEach describe expect it jest test'

@@ -1,1 +1,2 @@
+export { default as app } from './app.json';
 export { default as common } from './common.json';

@@ -1,0 +1,21 @@
+import { authHandlers, createAuthState } from './auth';
+import { createDriverState, driverHandlers } from './driver';
+import { createEventsState, eventsHandlers } from './events';
+import { createOrdersState, ordersHandlers } from './orders';
+
+/** `'METHOD /path/{param}': ({ state, params, query, body, headers }) => responseBody`. */
+export const defaultHandlers = {
+  ...authHandlers,
+  ...driverHandlers,
+  ...eventsHandlers,
+  ...ordersHandlers,
+};
+
+export function createInitialState() {
+  return {
+    ...createAuthState(),
+    ...createDriverState(),
+    ...createEventsState(),
+    ...createOrdersState(),
+  };
+}

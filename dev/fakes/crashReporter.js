@@ -1,0 +1,5 @@
+export function createFakeCrashReporter() {
+  return {
+    recordError: (error) => console.error(error),
+  };
+}

@@ -1,0 +1,10 @@
+export function createFakeHaptics() {
+  const playedTypes = [];
+  return {
+    play(type) {
+      playedTypes.push(type);
+    },
+
+    playedTypes,
+  };
+}

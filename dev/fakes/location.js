@@ -1,0 +1,52 @@
+const FIX_INTERVAL_MS = 1000;
+const BACKGROUND_INTERVAL_MS = 5000;
+const PARKED_NEAR_MELBOURNE_AIRPORT = { lat: -37.69, lng: 144.87 };
+const STATIONARY = { heading: null, speedMps: 0, accuracyMeters: 5 };
+
+export function createFakeLocation() {
+  const watchers = new Set();
+  let position = { ...STATIONARY, ...PARKED_NEAR_MELBOURNE_AIRPORT };
+  let hasSignal = true;
+  let backgroundHandler = null;
+  let backgroundTimer = null;
+
+  const createFix = () => ({ ...position, timestampMs: Date.now() });
+  const runBackgroundTask = () => hasSignal && backgroundHandler([createFix()]);
+
+  return {
+    watchPosition(onFix) {
+      const emitFix = () => hasSignal && onFix(createFix());
+      const timer = setInterval(emitFix, FIX_INTERVAL_MS);
+      watchers.add(emitFix);
+      emitFix();
+      return () => {
+        clearInterval(timer);
+        watchers.delete(emitFix);
+      };
+    },
+    defineBackgroundTask(onFixes) {
+      backgroundHandler = onFixes;
+    },
+    async startBackgroundUpdates() {
+      backgroundTimer ??= setInterval(runBackgroundTask, BACKGROUND_INTERVAL_MS);
+    },
+    async stopBackgroundUpdates() {
+      clearInterval(backgroundTimer);
+      backgroundTimer = null;
+    },
+
+    /** Takes `{ lat, lng }`, and optionally `heading`, `speedMps` and `accuracyMeters`. */
+    setPosition(nextPosition) {
+      position = { ...STATIONARY, ...nextPosition };
+      watchers.forEach((emitFix) => emitFix());
+    },
+    setHasSignal(value) {
+      hasSignal = value;
+    },
+    runBackgroundTask,
+    getTrackingState: () => ({
+      isWatching: watchers.size > 0,
+      isBackgroundRunning: backgroundTimer !== null,
+    }),
+  };
+}

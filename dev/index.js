@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { io } from 'socket.io-client';
+
+import App from '../App';
+import { startServices } from '../src/services/startServices';
+import { createFakes } from './fakes';
+
+const fakes = createFakes();
+const adapters = { ...fakes, createSocket: io };
+
+// Playwright and the browser console control the fakes through this global.
+globalThis.landsideFakes = fakes;
+
+startServices(adapters);
+registerRootComponent(() => <App adapters={adapters} />);

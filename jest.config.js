@@ -1,0 +1,15 @@
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testSupport/setup.js'],
+  testMatch: ['<rootDir>/**/*.test.js'],
+  modulePathIgnorePatterns: ['<rootDir>/(server|e2e|dist|\\.cache)/'],
+});
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a file that renders the app also transforms React Native's modules.
+  testTimeout: 120_000,
+};

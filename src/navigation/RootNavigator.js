@@ -1,0 +1,56 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+
+import { ConnectionBannerLayout } from '../components/app/ConnectionBannerLayout';
+import { useDriver } from '../hooks/useDriver';
+import { usePermissions } from '../hooks/usePermissions';
+import { useSession } from '../hooks/useSession';
+import { RecoveryScreen } from '../screens/RecoveryScreen';
+import { restoreSession } from '../services/session';
+import { navigationTheme } from '../styles/themes';
+import { navigationRef } from './navigationRef';
+import { onboardingScreens, signedOutScreens, stackScreens } from './screens';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator();
+
+function StackNavigator({ screens }) {
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function SignedInNavigator() {
+  const { hasPrompted } = usePermissions();
+  const { data: driver } = useDriver();
+  const needsOnboarding = !hasPrompted || driver?.mapConsentShown === false;
+  return (
+    <ConnectionBannerLayout>
+      <StackNavigator
+        screens={needsOnboarding ? onboardingScreens : { Tabs: TabNavigator, ...stackScreens }}
+      />
+    </ConnectionBannerLayout>
+  );
+}
+
+export function RootNavigator() {
+  const { status } = useSession();
+  const permissions = usePermissions();
+
+  if (status === 'restoring' || !permissions) return null;
+  if (status === 'restore_failed')
+    return <RecoveryScreen cause={status} onRetry={restoreSession} />;
+  if (status === 'signed_out') return <StackNavigator screens={signedOutScreens} />;
+  return <SignedInNavigator />;
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { combineSubscriptions } from '../utils/createEmitter';
+import { onDriverEvent, ORDER_EVENT_NAMES } from './driverEvents';
+import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
+import { connectionStore } from './socket';
+
+const IN_PROGRESS_STATUSES = ['en_route', 'arrived', 'on_board'];
+const INITIAL_DRIVER_STATE = { online: false, offer: null, activeOrder: null };
+
+/** @returns {import('./schema').components['schemas']['DriverState']} */
+export function getDriverState() {
+  return queryClient.getQueryData(queryKeys.driverState) ?? INITIAL_DRIVER_STATE;
+}
+
+/** Calls `listener` after each change of the cached driver state. Returns an unsubscribe function. */
+export function onDriverStateChange(listener) {
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'updated' && query.queryKey[0] === queryKeys.driverState[0]) listener();
+  });
+}
+
+export function updateDriverState(changes) {
+  queryClient.setQueryData(queryKeys.driverState, { ...getDriverState(), ...changes });
+  // A fetch in flight may have been answered before this change, and would undo it.
+  queryClient.refetchQueries({ queryKey: queryKeys.driverState, fetchStatus: 'fetching' });
+}
+
+/** Caches an order that a mutation returned, and keeps `activeOrder` consistent with it. */
+export function cacheOrder(order) {
+  queryClient.setQueryData(queryKeys.order(order.id), order);
+  if (IN_PROGRESS_STATUSES.includes(order.status)) {
+    updateDriverState({ activeOrder: order, offer: null });
+  } else if (getDriverState().activeOrder?.id === order.id) {
+    updateDriverState({ activeOrder: null });
+  }
+}
+
+function applyDriverEvent({ name, payload }) {
+  if (name === 'offer') updateDriverState({ offer: payload });
+  if (name === 'offer_expired' && getDriverState().offer?.id === payload.id) {
+    updateDriverState({ offer: null });
+  }
+  if (ORDER_EVENT_NAMES.includes(name)) {
+    queryClient.invalidateQueries({ queryKey: queryKeys.order(payload.order.id) });
+    queryClient.invalidateQueries({ queryKey: queryKeys.driverState });
+  }
+}
+
+/** Keeps the cache current: applies driver events, and refetches after any gap in delivery. */
+export function startCacheSync({ appState }) {
+  const refetchIf = (condition) => condition && queryClient.invalidateQueries();
+  return combineSubscriptions([
+    onDriverEvent(applyDriverEvent),
+    connectionStore.subscribe((connectionState) => refetchIf(connectionState === 'connected')),
+    appState.subscribe(refetchIf),
+  ]);
+}

@@ -1,0 +1,6 @@
+/** Keys of the queries that services update. A query that only its hook uses keeps its key there. */
+export const queryKeys = {
+  driver: ['driver'],
+  driverState: ['driverState'],
+  order: (orderId) => ['order', orderId],
+};

@@ -1,0 +1,129 @@
+import { API_URL, REQUEST_TIMEOUT_MS } from '../config/api';
+import { calculateBackoffMs } from '../utils/backoff';
+import { combineSubscriptions } from '../utils/createEmitter';
+import { createStore } from '../utils/createStore';
+import { getAdapters } from './adapterRegistry';
+import { refreshTokens } from './apiClient';
+import { ApiError } from './apiError';
+import { getCredentials } from './credentials';
+import { DRIVER_EVENT_NAMES, receiveDriverEvents } from './driverEvents';
+import { reportError } from './errorReporting';
+import { endSession, isSignedIn, onSessionEnd, SESSION_END_CODES, sessionStore } from './session';
+
+/** `connecting` (the first attempt), `connected`, `reconnecting`, or `offline` (no network). */
+export const connectionStore = createStore('connecting');
+
+let socket = null;
+let retryTimer = null;
+let failureCount = 0;
+let hasNetwork = true;
+
+function cancelRetry() {
+  clearTimeout(retryTimer);
+  retryTimer = null;
+}
+
+function connectNow() {
+  cancelRetry();
+  socket.connect();
+}
+
+function scheduleRetry() {
+  if (!socket) return;
+  cancelRetry();
+  connectionStore.setState(hasNetwork ? 'reconnecting' : 'offline');
+  if (!hasNetwork) return;
+  retryTimer = setTimeout(connectNow, calculateBackoffMs(failureCount));
+  failureCount += 1;
+}
+
+function handleConnect() {
+  failureCount = 0;
+  connectionStore.setState('connected');
+}
+
+async function handleConnectError(error) {
+  const code = error.data?.code;
+  if (SESSION_END_CODES.includes(code)) return endSession(code);
+  if (code === 'invalid_token') {
+    await refreshTokens().catch(reportError);
+    failureCount = Math.min(failureCount, 1);
+  }
+  scheduleRetry();
+}
+
+function openSocket() {
+  // The library does not retry after a rejected handshake or a server-side disconnect, so its own
+  // reconnection is off and `scheduleRetry` covers every case.
+  socket = getAdapters().createSocket(API_URL, {
+    transports: ['websocket'],
+    reconnection: false,
+    forceNew: true,
+    timeout: REQUEST_TIMEOUT_MS,
+    auth: (callback) => callback({ token: getCredentials()?.accessToken }),
+  });
+  socket.on('connect', handleConnect);
+  socket.on('connect_error', handleConnectError);
+  socket.on('disconnect', scheduleRetry);
+  socket.on('session_replaced', () => endSession('session_replaced'));
+  socket.on('session_ended', ({ code }) => endSession(code));
+  for (const name of DRIVER_EVENT_NAMES) {
+    socket.on(name, (payload) => receiveDriverEvents([{ name, payload }]));
+  }
+}
+
+function closeSocket() {
+  cancelRetry();
+  socket?.off().disconnect();
+  socket = null;
+  failureCount = 0;
+  connectionStore.setState('connecting');
+}
+
+/** Opens the socket, or retries at once. A headless launch opens none: it uses HTTP. */
+function ensureConnection() {
+  if (!isSignedIn()) return;
+  if (!socket) {
+    if (getAdapters().appState.isForeground()) openSocket();
+  } else if (retryTimer || connectionStore.getState() === 'offline') {
+    failureCount = 0;
+    connectNow();
+  }
+}
+
+function handleNetworkChange(isConnected) {
+  hasNetwork = isConnected;
+  if (isConnected) return ensureConnection();
+  // Without this, the socket would appear connected until its ping timeout.
+  socket?.disconnect();
+  scheduleRetry();
+}
+
+/** Sends an event that a later one supersedes: it is dropped, not buffered, while disconnected. */
+export function emitVolatile(name, payload) {
+  socket?.volatile.emit(name, payload);
+}
+
+/** Resolves to the server's acknowledgement, and rejects with an `ApiError` as HTTP calls do. */
+export async function emitWithAcknowledgement(name, payload) {
+  if (!socket?.connected) {
+    throw new ApiError({ code: 'network_error', message: `${name} requires a connected socket` });
+  }
+  const response = await socket
+    .timeout(REQUEST_TIMEOUT_MS)
+    .emitWithAck(name, payload)
+    .catch(({ message }) => ({ code: 'timeout', message }));
+  if (response.code) throw new ApiError(response);
+  return response;
+}
+
+export function startSocket({ appState, network }) {
+  hasNetwork = true;
+  return combineSubscriptions([
+    sessionStore.subscribe(ensureConnection),
+    appState.subscribe((isForeground) => isForeground && ensureConnection()),
+    network.subscribe(handleNetworkChange),
+    onSessionEnd(closeSocket),
+    closeSocket,
+  ]);
+}

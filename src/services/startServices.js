@@ -1,0 +1,27 @@
+import { combineSubscriptions } from '../utils/createEmitter';
+import { registerAdapters } from './adapterRegistry';
+import { startDriverEvents } from './driverEvents';
+import { startCacheSync } from './driverState';
+import { startLocationTracking } from './locationTracking';
+import { startPermissions } from './permissions';
+import { startSession } from './session';
+import { startSocket } from './socket';
+
+// Each function takes the adapters, subscribes to what it needs, and returns a stop function.
+const START_FUNCTIONS = [
+  startSession,
+  startPermissions,
+  startSocket,
+  startDriverEvents,
+  startCacheSync,
+  startLocationTracking,
+];
+
+/**
+ * Starts all that runs without React, and returns a function that stops it. An entry calls this at
+ * module scope, because a headless launch runs the entry but mounts no component.
+ */
+export function startServices(adapters) {
+  registerAdapters(adapters);
+  return combineSubscriptions(START_FUNCTIONS.map((start) => start(adapters)));
+}

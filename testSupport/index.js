@@ -1,0 +1,10 @@
+export { buildDriver } from '../dev/fakes/api/driver';
+export { FakeApiError } from '../dev/fakes/api/errors';
+export { buildOrder } from '../dev/fakes/api/orders';
+export { getCurrentRoute, navigateTo, renderApp, restartApp } from './renderApp';
+export {
+  advanceTime,
+  restartServices,
+  startTestServices,
+  TEST_START_TIME,
+} from './testEnvironment';

@@ -1,0 +1,37 @@
+import { act, render } from '@testing-library/react-native';
+
+import App from '../App';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { advanceTime, restartServices, startTestServices } from './testEnvironment';
+
+// Long enough for queries to settle and for a screen transition to end.
+const SETTLE_DURATION_MS = 50;
+
+async function mountApp(adapters) {
+  render(<App adapters={adapters} />);
+  await advanceTime();
+  await advanceTime(SETTLE_DURATION_MS);
+}
+
+/** Renders the whole app. Takes the options of `startTestServices`; returns `{ api, adapters }`. */
+export async function renderApp(options) {
+  const environment = await startTestServices(options);
+  await mountApp(environment.adapters);
+  return environment;
+}
+
+/** Launches the app again with what it has stored. The query cache is stored once a second. */
+export async function restartApp(adapters) {
+  await restartServices(adapters);
+  await mountApp(adapters);
+}
+
+export async function navigateTo(routeName, params) {
+  act(() => navigationRef.navigate(routeName, params));
+  await advanceTime(SETTLE_DURATION_MS);
+}
+
+/** `{ name, params }` of the focused screen. */
+export function getCurrentRoute() {
+  return navigationRef.getCurrentRoute();
+}
