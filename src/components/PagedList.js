@@ -6,7 +6,7 @@ import { layout } from '../styles/layout';
 import { spacing } from '../styles/tokens';
 import { getErrorMessage } from '../utils/errorMessages';
 import { Banner } from './Banner';
-import { QueryPlaceholder, StaleDataBanner } from './QueryView';
+import { hasStaleData, QueryPlaceholder, StaleDataBanner } from './QueryView';
 import { SectionLabel } from './SectionLabel';
 import { SkeletonList } from './SkeletonList';
 
@@ -39,7 +39,7 @@ export function PagedList({
 }) {
   const refreshControl = useRefreshControl(onRefresh);
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
-  const hasHeader = Boolean(header) || query.isRefetchError;
+  const hasHeader = Boolean(header) || hasStaleData(query);
   const hasFooter = query.isFetchingNextPage || query.isFetchNextPageError;
 
   function renderRow({ item, index }) {
@@ -67,7 +67,7 @@ export function PagedList({
       ListHeaderComponent={
         hasHeader ? (
           <View style={styles.stack}>
-            <StaleDataBanner query={query} />
+            {hasStaleData(query) ? <StaleDataBanner query={query} /> : null}
             {header}
           </View>
         ) : null

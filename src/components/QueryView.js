@@ -6,13 +6,17 @@ import { SkeletonList } from './SkeletonList';
 
 /** What a react-query `query` shows while it has no data: its skeleton, or why it has none. */
 export function QueryPlaceholder({ query, skeleton = <SkeletonList /> }) {
-  const error = query.isPaused ? { code: 'network_error' } : query.error;
-  return error ? <ErrorState error={error} onRetry={() => query.refetch()} /> : skeleton;
+  if (!query.isError) return skeleton;
+  return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+}
+
+/** Whether a refetch failed for a reason that the connection banner does not already show. */
+export function hasStaleData(query) {
+  return query.isRefetchError && query.error.code !== 'network_error';
 }
 
 export function StaleDataBanner({ query }) {
   const { t } = useTranslation();
-  if (!query.isRefetchError) return null;
   return (
     <Banner
       tone="neutral"
@@ -29,7 +33,7 @@ export function QueryView({ query, skeleton, children }) {
   if (query.data === undefined) return <QueryPlaceholder query={query} skeleton={skeleton} />;
   return (
     <>
-      <StaleDataBanner query={query} />
+      {hasStaleData(query) ? <StaleDataBanner query={query} /> : null}
       {children(query.data)}
     </>
   );

@@ -1,12 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useRefreshControl } from '../hooks/useRefreshControl';
 import { layout } from '../styles/layout';
 import { colors, spacing } from '../styles/tokens';
 import { Header } from './Header';
+import { ScreenScrollView } from './ScreenScrollView';
 
 /**
  * The frame of every screen without a full-screen map: safe areas, header, scrolling content and
@@ -24,7 +24,6 @@ export function Screen({
 }) {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const refreshControl = useRefreshControl(onRefresh);
   const safeArea = { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom };
 
   return (
@@ -36,13 +35,7 @@ export function Screen({
           <Header title={title} hasBackButton={hasBackButton} action={headerAction} />
         ) : null}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={layout.scrollContent}
-          >
-            {children}
-          </ScrollView>
+          <ScreenScrollView onRefresh={onRefresh}>{children}</ScreenScrollView>
         ) : (
           <View style={layout.fill}>{children}</View>
         )}

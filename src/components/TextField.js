@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { FocusedFieldContext } from '../context/FocusedFieldContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, fonts, radii, sizes, spacing } from '../styles/tokens';
 import { Icon } from './Icon';
@@ -11,24 +12,42 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 /** A labelled input bound to the react-hook-form field `name`, with its error below it. */
-export function TextField({ control, name, rules, label, hint, isPassword, style, ...inputProps }) {
+export function TextField({
+  control,
+  name,
+  rules,
+  label,
+  hint,
+  isPassword,
+  formatInput,
+  style,
+  ...inputProps
+}) {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name, rules });
+  const fieldRef = useRef(null);
+  const setFocusedField = useContext(FocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const errorMessage = error && (error.message || t('common.fieldErrors.required'));
   useAnnouncement(errorMessage && `${label}. ${errorMessage}`);
 
+  function handleFocus() {
+    setIsFocused(true);
+    setFocusedField(fieldRef.current);
+  }
+
   function handleBlur() {
+    setFocusedField(null);
     setIsFocused(false);
     onBlur();
   }
 
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} style={[styles.field, style]}>
       <Text variant="label">{label}</Text>
       <Row gap={0} style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
         <TextInput
@@ -36,8 +55,8 @@ export function TextField({ control, name, rules, label, hint, isPassword, style
           aria-label={label}
           accessibilityHint={errorMessage ?? hint}
           value={value}
-          onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
+          onChangeText={(text) => onChange(formatInput ? formatInput(text) : text)}
+          onFocus={handleFocus}
           onBlur={handleBlur}
           secureTextEntry={isPassword && !isRevealed}
           autoCapitalize={isPassword ? 'none' : undefined}
