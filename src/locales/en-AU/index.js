@@ -1,2 +1,3 @@
 export { default as app } from './app.json';
 export { default as common } from './common.json';
+export { default as map } from './map.json';
