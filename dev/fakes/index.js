@@ -2,6 +2,7 @@ import { createFakeAppState } from './appState';
 import { createFakeCrashReporter } from './crashReporter';
 import { createFakeHaptics } from './haptics';
 import { createFakeLocation } from './location';
+import { createFakeMap } from './map';
 import { createFakeNetwork } from './network';
 import { createFakePermissions } from './permissions';
 import { createFakeSecureStorage } from './secureStorage';
@@ -13,6 +14,7 @@ export function createFakes() {
     crashReporter: createFakeCrashReporter(),
     haptics: createFakeHaptics(),
     location: createFakeLocation(),
+    map: createFakeMap(),
     network: createFakeNetwork(),
     permissions: createFakePermissions(),
     secureStorage: createFakeSecureStorage(),
