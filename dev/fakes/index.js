@@ -4,6 +4,7 @@ import { createFakeHaptics } from './haptics';
 import { createFakeLocation } from './location';
 import { createFakeMap } from './map';
 import { createFakeNetwork } from './network';
+import { createFakeOfferSound } from './offerSound';
 import { createFakePermissions } from './permissions';
 import { createFakeSecureStorage } from './secureStorage';
 
@@ -16,6 +17,7 @@ export function createFakes() {
     location: createFakeLocation(),
     map: createFakeMap(),
     network: createFakeNetwork(),
+    offerSound: createFakeOfferSound(),
     permissions: createFakePermissions(),
     secureStorage: createFakeSecureStorage(),
   };

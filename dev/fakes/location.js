@@ -24,6 +24,10 @@ export function createFakeLocation() {
         watchers.delete(emitFix);
       };
     },
+    async getCurrentFix() {
+      if (!hasSignal) throw new Error('Current location is unavailable');
+      return createFix();
+    },
     defineBackgroundTask(onFixes) {
       backgroundHandler = onFixes;
     },

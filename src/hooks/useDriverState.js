@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchDriverState } from '../services/driverApi';
-import { queryKeys } from '../services/queryKeys';
+import { driverStateQuery } from '../services/onlineStatus';
 
 /** The query for `{ online, offer, activeOrder }`. */
 export function useDriverState() {
-  return useQuery({ queryKey: queryKeys.driverState, queryFn: fetchDriverState });
+  return useQuery(driverStateQuery);
 }

@@ -12,6 +12,10 @@ export function getDriverState() {
   return queryClient.getQueryData(queryKeys.driverState) ?? INITIAL_DRIVER_STATE;
 }
 
+export function hasDriverState() {
+  return queryClient.getQueryData(queryKeys.driverState) !== undefined;
+}
+
 /** Calls `listener` after each change of the cached driver state. Returns an unsubscribe function. */
 export function onDriverStateChange(listener) {
   return queryClient.getQueryCache().subscribe(({ type, query }) => {

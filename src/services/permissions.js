@@ -25,6 +25,11 @@ const storedHasPrompted = createStoredValue({
  */
 export const permissionsStore = createStore(null);
 
+/** `permissions` is the state of `permissionsStore`. */
+export function canReadLocation(permissions) {
+  return permissions?.location === 'granted' && permissions.isLocationServiceEnabled;
+}
+
 async function refreshPermissions() {
   const { permissions } = getAdapters();
   const statusEntries = await Promise.all(
@@ -46,9 +51,10 @@ export async function requestPermission(name) {
 
 /** Prompts for a permission that was never requested; only system settings can undo a denial. */
 export function resolvePermission(name) {
-  return permissionsStore.getState()[name] === 'undetermined'
-    ? requestPermission(name)
-    : getAdapters().permissions.openSettings();
+  // iOS prompts for background location once, yet reports `undetermined` after every launch.
+  const canPrompt =
+    permissionsStore.getState()[name] === 'undetermined' && name !== 'backgroundLocation';
+  return canPrompt ? requestPermission(name) : getAdapters().permissions.openSettings();
 }
 
 export async function markPermissionsPrompted() {

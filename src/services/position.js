@@ -7,10 +7,8 @@ import { getServerTimeMs, toServerTimeMs } from './serverClock';
  */
 export const positionStore = createStore(null);
 
-/** Converts a fix from the location adapter, stores it if it is the newest, and returns it. */
+/** Converts a fix from the location adapter, and stores it as the latest position. */
 export function recordFix({ timestampMs, ...measurements }) {
   const atMs = Math.min(toServerTimeMs(timestampMs), getServerTimeMs());
-  const position = { ...measurements, at: new Date(atMs).toISOString() };
-  positionStore.setState(position);
-  return position;
+  positionStore.setState({ ...measurements, at: new Date(atMs).toISOString() });
 }

@@ -1,8 +1,11 @@
 import { combineSubscriptions } from '../utils/createEmitter';
 import { registerAdapters } from './adapterRegistry';
+import { startBackgroundLocation } from './backgroundLocation';
 import { startDriverEvents } from './driverEvents';
 import { startCacheSync } from './driverState';
-import { startLocationTracking } from './locationTracking';
+import { startForegroundLocation } from './foregroundLocation';
+import { startLocationReporting } from './locationReporting';
+import { startOnlineStatus } from './onlineStatus';
 import { startPermissions } from './permissions';
 import { startSession } from './session';
 import { startSocket } from './socket';
@@ -14,7 +17,10 @@ const START_FUNCTIONS = [
   startSocket,
   startDriverEvents,
   startCacheSync,
-  startLocationTracking,
+  startOnlineStatus,
+  startLocationReporting,
+  startForegroundLocation,
+  startBackgroundLocation,
 ];
 
 /**

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsReconnecting } from '../../hooks/useConnectionState';
+import { useDriverState } from '../../hooks/useDriverState';
 import { spacing } from '../../styles/tokens';
 import { Banner } from '../Banner';
 
@@ -12,6 +13,7 @@ export function ConnectionBannerLayout({ children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isReconnecting = useIsReconnecting();
+  const hasActiveOrder = Boolean(useDriverState().data?.activeOrder);
   const [bannerHeight, setBannerHeight] = useState(0);
   const contentInsets = isReconnecting ? { ...insets, top: insets.top + bannerHeight } : insets;
 
@@ -23,7 +25,12 @@ export function ConnectionBannerLayout({ children }) {
           style={[styles.container, { top: insets.top }]}
           onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
         >
-          <Banner tone="warning" icon="cloud-offline" title={t('app.connection.title')} />
+          <Banner
+            tone="warning"
+            icon="cloud-offline"
+            title={t('app.connection.title')}
+            message={hasActiveOrder ? t('app.connection.duringTrip') : undefined}
+          />
         </View>
       ) : null}
     </>

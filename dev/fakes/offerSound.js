@@ -1,0 +1,10 @@
+export function createFakeOfferSound() {
+  const fake = {
+    async play() {
+      fake.playCount += 1;
+    },
+
+    playCount: 0,
+  };
+  return fake;
+}

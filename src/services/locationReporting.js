@@ -1,0 +1,52 @@
+import { combineSubscriptions } from '../utils/createEmitter';
+import { getAdapters } from './adapterRegistry';
+import { receiveDriverEvents } from './driverEvents';
+import { getDriverState, onDriverStateChange } from './driverState';
+import { reportError } from './errorReporting';
+import { postLocations } from './locationsApi';
+import { positionStore } from './position';
+import { isSignedIn } from './session';
+import { connectionStore, emitVolatile } from './socket';
+
+// Below the 5 s between background fixes, so that a slightly early fix is not skipped.
+const MIN_REPORT_INTERVAL_MS = 4000;
+
+let lastReportAtMs = 0;
+
+/** A position leaves the phone only while the driver is online or on a trip. */
+export function isSharingLocation() {
+  const { online, activeOrder } = getDriverState();
+  return isSignedIn() && (online || activeOrder !== null);
+}
+
+/**
+ * Sends the latest position. In the background the socket may be dead without knowing it, so the
+ * position goes over HTTP, whose response also delivers the driver's events.
+ */
+export async function reportPosition() {
+  const position = positionStore.getState();
+  // The absolute value covers a phone clock that was set back.
+  const isDue = Math.abs(Date.now() - lastReportAtMs) >= MIN_REPORT_INTERVAL_MS;
+  if (!position || !isDue || !isSharingLocation()) return;
+  lastReportAtMs = Date.now();
+
+  if (getAdapters().appState.isForeground() && connectionStore.getState() === 'connected') {
+    emitVolatile('location', position);
+    return;
+  }
+  try {
+    const { events } = await postLocations([position]);
+    await receiveDriverEvents(events);
+  } catch (error) {
+    reportError(error);
+  }
+}
+
+/** Reports as soon as the driver goes online or the socket connects, ahead of the next fix. */
+export function startLocationReporting() {
+  lastReportAtMs = 0;
+  return combineSubscriptions([
+    onDriverStateChange(reportPosition),
+    connectionStore.subscribe((state) => state === 'connected' && reportPosition()),
+  ]);
+}
