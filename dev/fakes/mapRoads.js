@@ -3,17 +3,23 @@ import { buildRoadNetwork } from '../routing/roadNetwork';
 
 // In drawing order. A road is drawn at its true width, or at `minWidth` points if that is more.
 const LAYERS = [
-  { classes: ['residential'], color: mapColors.localRoad, meters: 8, minWidth: 0.7, minZoom: 11.5 },
-  { classes: ['tertiary'], color: mapColors.localRoad, meters: 12, minWidth: 1, minZoom: 0 },
+  {
+    classes: ['residential', 'service'],
+    color: mapColors.localRoad,
+    meters: 8,
+    minWidth: 0.9,
+    minZoom: 11.5,
+  },
+  { classes: ['tertiary'], color: mapColors.localRoad, meters: 12, minWidth: 1.2, minZoom: 0 },
   {
     classes: ['secondary', 'primary'],
     color: mapColors.arterialRoad,
     meters: 18,
-    minWidth: 1.5,
+    minWidth: 2,
     minZoom: 0,
   },
   { classes: ['motorway_link'], color: mapColors.freeway, meters: 9, minWidth: 0.8, minZoom: 0 },
-  { classes: ['motorway'], color: mapColors.freeway, meters: 18, minWidth: 2.2, minZoom: 0 },
+  { classes: ['motorway'], color: mapColors.freeway, meters: 18, minWidth: 2.8, minZoom: 0 },
 ];
 
 let roadShapes;

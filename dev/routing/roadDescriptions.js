@@ -73,6 +73,25 @@ const TERMINAL_LOOPS = {
     '-38.0295,144.4750 -38.0292,144.4715 -38.0270,144.4706 -38.0258,144.4730 -38.0295,144.4750',
 };
 
+// Drawn on the fake map, and closed to routes.
+const AIRSIDE_ROADS = {
+  'Perimeter Road':
+    '-37.6625,144.8495 -37.6600,144.8380 -37.6640,144.8300 -37.6860,144.8330 -37.6900,144.8480 -37.6830,144.8625',
+  'Apron Road':
+    '-37.6668,144.8554 -37.6660,144.8490 -37.6700,144.8445 -37.6760,144.8450 -37.6795,144.8510 -37.6790,144.8590',
+  'Gate Road 1': '-37.6665,144.8485 -37.6692,144.8515',
+  'Gate Road 2': '-37.6700,144.8450 -37.6714,144.8490',
+  'Gate Road 3': '-37.6755,144.8452 -37.6741,144.8490',
+  'Gate Road 4': '-37.6790,144.8510 -37.6760,144.8522',
+  'Hangar Road': '-37.6780,144.8482 -37.6830,144.8440 -37.6885,144.8430',
+  'Cargo Road': '-37.6792,144.8550 -37.6835,144.8540 -37.6850,144.8585',
+  'Tower Road': '-37.6725,144.8447 -37.6730,144.8380 -37.6740,144.8315',
+  'Car Park Road 1': '-37.6706,144.8510 -37.6758,144.8535',
+  'Car Park Road 2': '-37.6700,144.8535 -37.6756,144.8552',
+  'Car Park Road 3': '-37.6728,144.8495 -37.6712,144.8560',
+  'Car Park Road 4': '-37.6744,144.8505 -37.6727,144.8574',
+};
+
 // A freeway has an interchange with each road in `exits`, and with each freeway that it crosses.
 const FREEWAYS = [
   {
@@ -127,4 +146,11 @@ const FREEWAYS = [
   },
 ];
 
-module.exports = { CITY_GRID, FREEWAYS, PRIMARY_ROADS, ROUNDABOUT_CENTERS, TERMINAL_LOOPS };
+module.exports = {
+  AIRSIDE_ROADS,
+  CITY_GRID,
+  FREEWAYS,
+  PRIMARY_ROADS,
+  ROUNDABOUT_CENTERS,
+  TERMINAL_LOOPS,
+};

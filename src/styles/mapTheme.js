@@ -4,8 +4,8 @@ export const mapColors = {
   land: '#101016',
   park: '#111814',
   water: '#0B111C',
-  localRoad: '#202029',
-  arterialRoad: '#2D2D3C',
+  localRoad: '#23232E',
+  arterialRoad: '#303041',
   freeway: '#3F3F57',
   label: '#8B8996',
 };
