@@ -45,6 +45,7 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     googleServicesFile: env.GOOGLE_SERVICE_INFO_PLIST,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
     config: { usesNonExemptEncryption: false },
   },
   android: {

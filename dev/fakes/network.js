@@ -1,13 +1,16 @@
 import { createStore } from '../../src/utils/createStore';
 
 export function createFakeNetwork() {
-  const store = createStore(true);
+  const typeStore = createStore('wifi');
   return {
     subscribe(listener) {
-      listener(store.getState());
-      return store.subscribe(listener);
+      const notify = (type) => listener(type !== 'none', type);
+      notify(typeStore.getState());
+      return typeStore.subscribe(notify);
     },
 
-    setIsConnected: store.setState,
+    /** `type` is `wifi`, `cellular` or `none`. */
+    setType: typeStore.setState,
+    setIsConnected: (isConnected) => typeStore.setState(isConnected ? 'wifi' : 'none'),
   };
 }

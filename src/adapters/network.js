@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 
 export const network = {
-  /** Calls `listener(isConnected)` with the current state, and on every change of network. */
+  /** Calls `listener(isConnected, type)` with the current state, and on every change of network. */
   subscribe: (listener) =>
     // `isConnected` is null while unknown, which must not stop the app from trying to connect.
-    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    NetInfo.addEventListener(({ isConnected, type }) => listener(isConnected !== false, type)),
 };

@@ -2,7 +2,7 @@ import { createEmitter } from '../utils/createEmitter';
 import { postLogin, postLogout } from './authApi';
 import { getOrCreateDeviceId } from './credentials';
 import { reportError } from './errorReporting';
-import { beginSession, endSession } from './session';
+import { beginSession, endSession, markLoggingOut } from './session';
 
 const flushEmitter = createEmitter();
 
@@ -26,6 +26,7 @@ export async function flushPendingUploads() {
 }
 
 export async function logOut() {
+  markLoggingOut();
   await postLogout().catch(reportError);
   await endSession();
 }

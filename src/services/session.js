@@ -19,6 +19,7 @@ export const sessionStore = createStore({ status: 'restoring' });
 
 const sessionEndEmitter = createEmitter();
 let sessionCount = 0;
+let isLoggingOut = false;
 let teardown = Promise.resolve();
 
 export function isSignedIn() {
@@ -36,6 +37,7 @@ export function onSessionEnd(handler) {
 
 function markSignedIn() {
   sessionCount += 1;
+  isLoggingOut = false;
   sessionStore.setState({ status: 'signed_in', sessionNumber: sessionCount });
 }
 
@@ -69,10 +71,18 @@ export async function beginSession({ accessToken, refreshToken, driver }) {
   markSignedIn();
 }
 
+/** The server confirms a logout with `session_ended`, which Sign-in must not then explain. */
+export function markLoggingOut() {
+  isLoggingOut = true;
+}
+
 /** The one teardown, for logout, replacement and suspension. A failed step stops no other step. */
 export function endSession(endReason) {
   if (isSignedIn()) {
-    sessionStore.setState({ status: 'signed_out', endReason });
+    sessionStore.setState({
+      status: 'signed_out',
+      endReason: isLoggingOut ? undefined : endReason,
+    });
     teardown = Promise.all([
       deleteCredentials().catch(reportError),
       deleteQueryCache().catch(reportError),

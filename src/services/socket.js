@@ -17,6 +17,7 @@ let socket = null;
 let retryTimer = null;
 let failureCount = 0;
 let hasNetwork = true;
+let networkType = null;
 
 function cancelRetry() {
   clearTimeout(retryTimer);
@@ -29,7 +30,7 @@ function connectNow() {
 }
 
 function scheduleRetry() {
-  if (!socket) return;
+  if (!socket || socket.connected) return;
   cancelRetry();
   connectionStore.setState(hasNetwork ? 'reconnecting' : 'offline');
   if (!hasNetwork) return;
@@ -38,6 +39,7 @@ function scheduleRetry() {
 }
 
 function handleConnect() {
+  hasNetwork = true;
   failureCount = 0;
   connectionStore.setState('connected');
 }
@@ -46,8 +48,12 @@ async function handleConnectError(error) {
   const code = error.data?.code;
   if (SESSION_END_CODES.includes(code)) return endSession(code);
   if (code === 'invalid_token') {
-    await refreshTokens().catch(reportError);
-    failureCount = Math.min(failureCount, 1);
+    try {
+      await refreshTokens();
+      failureCount = 0;
+    } catch (refreshError) {
+      reportError(refreshError);
+    }
   }
   scheduleRetry();
 }
@@ -91,12 +97,16 @@ function ensureConnection() {
   }
 }
 
-function handleNetworkChange(isConnected) {
+function handleNetworkChange(isConnected, type) {
+  const hasSwitchedNetwork = networkType !== null && type !== networkType;
   hasNetwork = isConnected;
-  if (isConnected) return ensureConnection();
-  // Without this, the socket would appear connected until its ping timeout.
-  socket?.disconnect();
-  scheduleRetry();
+  networkType = type;
+  if (!isConnected || hasSwitchedNetwork) {
+    // A connection does not outlive its network, but appears open until its ping timeout.
+    socket?.disconnect();
+    scheduleRetry();
+  }
+  if (isConnected) ensureConnection();
 }
 
 /** Sends an event that a later one supersedes: it is dropped, not buffered, while disconnected. */
@@ -118,7 +128,7 @@ export async function emitWithAcknowledgement(name, payload) {
 }
 
 export function startSocket({ appState, network }) {
-  hasNetwork = true;
+  networkType = null;
   return combineSubscriptions([
     sessionStore.subscribe(ensureConnection),
     appState.subscribe((isForeground) => isForeground && ensureConnection()),

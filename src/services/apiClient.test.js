@@ -1,0 +1,122 @@
+import { advanceTime, FakeApiError, startTestServices } from '../../testSupport';
+import { apiClient } from './apiClient';
+import { signIn } from './authentication';
+import { fetchDriver } from './driverApi';
+import { getServerTimeMs } from './serverClock';
+import { endSession, isSignedIn, sessionStore } from './session';
+
+const failWith = (status, code, fields) => () => {
+  throw new FakeApiError(status, code, fields);
+};
+
+describe('errors', () => {
+  test('carry the code, status and fields of the response body', async () => {
+    const { api } = await startTestServices();
+    api.setHandler('GET /me', failWith(429, 'rate_limited', { retryAfterSec: 42 }));
+
+    await expect(fetchDriver()).rejects.toMatchObject({
+      code: 'rate_limited',
+      status: 429,
+      retryAfterSec: 42,
+    });
+  });
+
+  test.each([
+    [413, 'payload_too_large'],
+    [502, 'service_unavailable'],
+    [404, 'unknown_error'],
+  ])('map a %i with no code to %s', async (status, expectedCode) => {
+    const { api } = await startTestServices();
+    api.setHandler('GET /me', failWith(status, undefined));
+
+    await expect(fetchDriver()).rejects.toMatchObject({ code: expectedCode });
+  });
+
+  test('are network_error when the server is unreachable', async () => {
+    const { api } = await startTestServices();
+    api.setIsReachable(false);
+
+    await expect(fetchDriver()).rejects.toMatchObject({ code: 'network_error' });
+  });
+
+  test('are timeout after 15 seconds with no response', async () => {
+    const { api } = await startTestServices();
+    api.setHandler('GET /me', () => new Promise(() => {}));
+
+    const result = fetchDriver().catch((error) => error.code);
+    await advanceTime(15_000);
+
+    expect(await result).toBe('timeout');
+  });
+});
+
+describe('an expired access token', () => {
+  test('is refreshed and the request is repeated', async () => {
+    const { api } = await startTestServices();
+    api.expireAccessToken();
+
+    await expect(fetchDriver()).resolves.toEqual(api.state.driver);
+  });
+
+  test('keeps the body of the repeated request', async () => {
+    const { api } = await startTestServices();
+    api.expireAccessToken();
+
+    await apiClient.patch('/me', { name: 'Driver Two' });
+
+    expect(api.state.driver.name).toBe('Driver Two');
+  });
+
+  test('is refreshed once for concurrent requests', async () => {
+    const { api } = await startTestServices();
+    api.expireAccessToken();
+
+    await Promise.all([fetchDriver(), fetchDriver(), fetchDriver()]);
+
+    expect(api.getRequests('POST /auth/refresh')).toHaveLength(1);
+  });
+
+  test('keeps the session when the refresh fails transiently', async () => {
+    const { api } = await startTestServices();
+    api.expireAccessToken();
+    api.setHandler('POST /auth/refresh', failWith(503, 'service_unavailable'));
+
+    await fetchDriver().catch(() => {});
+
+    expect(isSignedIn()).toBe(true);
+  });
+
+  test('ends the session when the refresh reports a replacement', async () => {
+    const { api } = await startTestServices();
+    api.expireAccessToken();
+    api.state.sessionEndCode = 'session_replaced';
+
+    await fetchDriver().catch(() => {});
+
+    expect(sessionStore.getState().endReason).toBe('session_replaced');
+  });
+});
+
+test("a late session_ended response to an earlier session's request is ignored", async () => {
+  const { api } = await startTestServices();
+  let rejectResponse;
+  api.setHandler('GET /me', () => new Promise((_resolve, reject) => (rejectResponse = reject)));
+  const request = fetchDriver().catch(() => {});
+  await advanceTime();
+  await endSession();
+  await signIn({ email: api.state.driver.email, password: api.state.password });
+
+  rejectResponse(new FakeApiError(401, 'session_ended'));
+  await request;
+
+  expect(isSignedIn()).toBe(true);
+});
+
+test('a response corrects the clock of a phone that is 10 minutes behind', async () => {
+  const { api } = await startTestServices();
+  api.state.clockOffsetMs = 600_000;
+
+  await fetchDriver();
+
+  expect(getServerTimeMs() - Date.now()).toBe(600_000);
+});

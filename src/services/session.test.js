@@ -1,0 +1,128 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { advanceTime, buildOrder, restartServices, startTestServices } from '../../testSupport';
+import { flushPendingUploads, logOut, onBeforeLogout } from './authentication';
+import { cacheOrder } from './driverState';
+import { queryClient } from './queryClient';
+import { queryKeys } from './queryKeys';
+import { beginSession, endSession, onSessionEnd, sessionStore } from './session';
+
+const CACHE_WRITE_INTERVAL_MS = 1000;
+
+async function readAllStoredText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+describe('restore', () => {
+  test('keeps the cached data of a query whose last fetch failed', async () => {
+    const { api, adapters } = await startTestServices();
+    const failingQuery = { queryKey: queryKeys.driver, queryFn: () => Promise.reject(new Error()) };
+    await queryClient.prefetchQuery({ ...failingQuery, staleTime: 0 });
+    await advanceTime(CACHE_WRITE_INTERVAL_MS);
+
+    await restartServices(adapters);
+
+    expect(queryClient.getQueryData(queryKeys.driver)).toEqual(api.state.driver);
+  });
+
+  test('recovers on a return to the foreground after a failed keychain read', async () => {
+    const { adapters } = await startTestServices();
+    adapters.crashReporter.recordError = jest.fn();
+    adapters.secureStorage.setIsReadable(false);
+    adapters.appState.setIsForeground(false);
+    await restartServices(adapters);
+    adapters.secureStorage.setIsReadable(true);
+
+    adapters.appState.setIsForeground(true);
+    await advanceTime();
+
+    expect(sessionStore.getState().status).toBe('signed_in');
+  });
+
+  test("never loads another driver's cache", async () => {
+    await startTestServices();
+    cacheOrder(buildOrder({ id: 'order-1' }));
+    await advanceTime(CACHE_WRITE_INTERVAL_MS);
+
+    await beginSession({ accessToken: 'access-1', refreshToken: '', driver: { id: 'driver-2' } });
+
+    expect(queryClient.getQueryData(queryKeys.order('order-1'))).toBeUndefined();
+  });
+});
+
+describe('teardown', () => {
+  test.each(['session_replaced', 'session_ended', 'account_suspended'])(
+    'follows the socket event for %s',
+    async (code) => {
+      const { api } = await startTestServices();
+
+      api.endSession(code);
+
+      expect(sessionStore.getState()).toEqual({ status: 'signed_out', endReason: code });
+    },
+  );
+
+  test('leaves no token or personal data in storage, even with a cache write due', async () => {
+    await startTestServices();
+    await advanceTime(CACHE_WRITE_INTERVAL_MS);
+    cacheOrder(buildOrder());
+
+    await logOut();
+    await advanceTime(2 * CACHE_WRITE_INTERVAL_MS);
+
+    expect(await readAllStoredText()).not.toMatch(/access-1|driver-1|Passenger/);
+  });
+
+  test('runs the remaining steps after one fails', async () => {
+    const { adapters } = await startTestServices();
+    adapters.crashReporter.recordError = jest.fn();
+    const laterStep = jest.fn();
+    const unsubscribeFunctions = [
+      onSessionEnd(() => Promise.reject(new Error('Step failed'))),
+      onSessionEnd(laterStep),
+    ];
+
+    await endSession();
+
+    expect(laterStep).toHaveBeenCalledTimes(1);
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  });
+});
+
+describe('logout', () => {
+  test('ends the session on the server', async () => {
+    const { api } = await startTestServices();
+
+    await logOut();
+
+    expect(api.state.sessionEndCode).toBe('session_ended');
+  });
+
+  test('signs out with no network', async () => {
+    const { api } = await startTestServices();
+    api.setIsReachable(false);
+
+    await logOut();
+
+    expect(sessionStore.getState().status).toBe('signed_out');
+  });
+
+  test('gives no end reason when the socket reports the logout first', async () => {
+    const { api } = await startTestServices();
+    api.setHandler('POST /auth/logout', () => void api.endSession('session_ended'));
+
+    await logOut();
+
+    expect(sessionStore.getState().endReason).toBeUndefined();
+  });
+
+  test('reports an upload that could not be sent', async () => {
+    await startTestServices();
+    const unsubscribe = onBeforeLogout(() => Promise.reject(new Error('Upload failed')));
+
+    const isFlushed = await flushPendingUploads();
+
+    expect(isFlushed).toBe(false);
+    unsubscribe();
+  });
+});
