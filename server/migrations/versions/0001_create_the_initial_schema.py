@@ -1,0 +1,543 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "airports",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_airports")),
+    )
+    op.create_table(
+        "api_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("operator", "flight_feed", name="apikeyrole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_api_keys")),
+        sa.UniqueConstraint("key_hash", name=op.f("uq_api_keys_key_hash")),
+    )
+    op.create_table(
+        "drivers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "suspended",
+                name="driverstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("vehicle_make", sa.Text(), nullable=False),
+        sa.Column("vehicle_model", sa.Text(), nullable=False),
+        sa.Column("vehicle_plate", sa.Text(), nullable=False),
+        sa.Column("vehicle_seats", sa.Integer(), nullable=False),
+        sa.Column("licence_expiry", sa.Date(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("recording_enabled", sa.Boolean(), nullable=False),
+        sa.Column("map_consent_shown", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_drivers")),
+        sa.UniqueConstraint("email", name=op.f("uq_drivers_email")),
+    )
+    op.create_index(op.f("ix_drivers_created_at_id"), "drivers", ["created_at", "id"], unique=False)
+    op.create_table(
+        "audit_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("api_key_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["api_key_id"], ["api_keys.id"], name=op.f("fk_audit_records_api_key_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_records")),
+    )
+    op.create_index(
+        op.f("ix_audit_records_created_at_id"), "audit_records", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_records_subject_id"), "audit_records", ["subject_id"], unique=False
+    )
+    op.create_table(
+        "driver_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "name",
+            sa.Enum(
+                "offer",
+                "offer_expired",
+                "flight_update",
+                "order_hold",
+                "order_update",
+                "payout_update",
+                name="eventname",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_delivery_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["drivers.id"], name=op.f("fk_driver_events_driver_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_driver_events")),
+    )
+    op.create_index(
+        op.f("ix_driver_events_created_at"), "driver_events", ["created_at"], unique=False
+    )
+    op.create_index(
+        "ix_driver_events_due",
+        "driver_events",
+        ["next_delivery_at"],
+        unique=False,
+        postgresql_where=sa.text("next_delivery_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_driver_events_listed",
+        "driver_events",
+        ["driver_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_driver_events_undelivered",
+        "driver_events",
+        ["driver_id"],
+        unique=False,
+        postgresql_where=sa.text("next_delivery_at IS NOT NULL"),
+    )
+    op.create_table(
+        "driver_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("idle_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "replaced",
+                "logged_out",
+                "suspended",
+                "password_reset",
+                name="sessionendreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["drivers.id"], name=op.f("fk_driver_sessions_driver_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_driver_sessions")),
+    )
+    op.create_index(
+        op.f("ix_driver_sessions_ended_at"), "driver_sessions", ["ended_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_driver_sessions_idle_since"), "driver_sessions", ["idle_since"], unique=False
+    )
+    op.create_index(
+        "uq_driver_sessions_active",
+        "driver_sessions",
+        ["driver_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
+        "flights",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("airport_code", sa.Text(), nullable=False),
+        sa.Column(
+            "movement",
+            sa.Enum("arrival", "departure", name="flightmovement", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("estimated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("landed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "disruption",
+            sa.Enum(
+                "scheduled",
+                "delayed",
+                "early",
+                "landed",
+                "cancelled",
+                "diverted",
+                name="flightstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("terminal", sa.Text(), nullable=True),
+        sa.Column("gate", sa.Text(), nullable=True),
+        sa.Column("callsign", sa.Text(), nullable=True),
+        sa.Column("remote_city", sa.Text(), nullable=True),
+        sa.Column("observed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["airport_code"], ["airports.code"], name=op.f("fk_flights_airport_code")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_flights")),
+        sa.UniqueConstraint(
+            "number",
+            "airport_code",
+            "movement",
+            "local_date",
+            name=op.f("uq_flights_number_airport_code_movement_local_date"),
+        ),
+    )
+    op.create_table(
+        "terminals",
+        sa.Column("airport_code", sa.Text(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("pickup_lat", sa.Double(), nullable=False),
+        sa.Column("pickup_lng", sa.Double(), nullable=False),
+        sa.Column("dropoff_lat", sa.Double(), nullable=False),
+        sa.Column("dropoff_lng", sa.Double(), nullable=False),
+        sa.Column("meeting_instructions", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["airport_code"], ["airports.code"], name=op.f("fk_terminals_airport_code")
+        ),
+        sa.PrimaryKeyConstraint("airport_code", "code", name=op.f("pk_terminals")),
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_reference", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("immediate", "reservation", name="ordertype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "direction",
+            sa.Enum("to_airport", "from_airport", name="direction", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "offered",
+                "assigned",
+                "en_route",
+                "arrived",
+                "on_board",
+                "completed",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("airport_code", sa.Text(), nullable=False),
+        sa.Column("terminal", sa.Text(), nullable=True),
+        sa.Column("pickup_address", sa.Text(), nullable=False),
+        sa.Column("pickup_suburb", sa.Text(), nullable=False),
+        sa.Column("pickup_lat", sa.Double(), nullable=False),
+        sa.Column("pickup_lng", sa.Double(), nullable=False),
+        sa.Column("dropoff_address", sa.Text(), nullable=False),
+        sa.Column("dropoff_suburb", sa.Text(), nullable=False),
+        sa.Column("dropoff_lat", sa.Double(), nullable=False),
+        sa.Column("dropoff_lng", sa.Double(), nullable=False),
+        sa.Column("distance_km", sa.Double(), nullable=False),
+        sa.Column("estimated_trip_minutes", sa.Integer(), nullable=False),
+        sa.Column("scheduled_pickup_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_notified_pickup_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("flight_id", sa.Uuid(), nullable=True),
+        sa.Column("is_international", sa.Boolean(), nullable=False),
+        sa.Column("passenger_first_name", sa.Text(), nullable=False),
+        sa.Column("passenger_phone", sa.Text(), nullable=False),
+        sa.Column("passengers", sa.Integer(), nullable=False),
+        sa.Column("bags", sa.Integer(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("relay_pin", sa.Text(), nullable=True),
+        sa.Column("fare_cents", sa.Integer(), nullable=False),
+        sa.Column("tolls_cents", sa.Integer(), nullable=False),
+        sa.Column("airport_fee_cents", sa.Integer(), nullable=False),
+        sa.Column("commission_rate_bps", sa.Integer(), nullable=False),
+        sa.Column("settled_waiting_cents", sa.Integer(), nullable=False),
+        sa.Column("cancellation_fee_cents", sa.Integer(), nullable=False),
+        sa.Column("dispatch_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "hold_reason",
+            sa.Enum(
+                "flight_cancelled",
+                "flight_diverted",
+                name="holdreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("hold_released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_conflict", sa.Boolean(), nullable=False),
+        sa.Column("en_route_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "cancellation_reason",
+            sa.Enum("operator", "no_show", name="cancellationreason", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("on_board_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["airport_code"], ["airports.code"], name=op.f("fk_orders_airport_code")
+        ),
+        sa.ForeignKeyConstraint(["driver_id"], ["drivers.id"], name=op.f("fk_orders_driver_id")),
+        sa.ForeignKeyConstraint(["flight_id"], ["flights.id"], name=op.f("fk_orders_flight_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("booking_reference", name=op.f("uq_orders_booking_reference")),
+        sa.UniqueConstraint("relay_pin", name=op.f("uq_orders_relay_pin")),
+    )
+    op.create_index(
+        "ix_orders_active",
+        "orders",
+        ["driver_id", "scheduled_pickup_at"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('assigned', 'en_route', 'arrived', 'on_board')"),
+    )
+    op.create_index(op.f("ix_orders_flight_id"), "orders", ["flight_id"], unique=False)
+    op.create_index(
+        "ix_orders_open_immediate",
+        "orders",
+        ["scheduled_pickup_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open' AND type = 'immediate'"),
+    )
+    op.create_index(
+        op.f("ix_orders_scheduled_pickup_at_id"),
+        "orders",
+        ["scheduled_pickup_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_status_scheduled_pickup_at_id"),
+        "orders",
+        ["status", "scheduled_pickup_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_orders_unassigned",
+        "orders",
+        ["scheduled_pickup_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('open', 'offered')"),
+    )
+    op.create_index(
+        "ix_orders_unassigned_by_airport",
+        "orders",
+        ["airport_code", "scheduled_pickup_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('open', 'offered')"),
+    )
+    op.create_index(
+        "uq_orders_in_progress",
+        "orders",
+        ["driver_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('en_route', 'arrived', 'on_board')"),
+    )
+    op.create_table(
+        "interrupted_trips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "held",
+                "cancelled",
+                "reassigned",
+                name="interruptionreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("en_route_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("interrupted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("on_board_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["drivers.id"], name=op.f("fk_interrupted_trips_driver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_interrupted_trips_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_interrupted_trips")),
+    )
+    op.create_index(
+        op.f("ix_interrupted_trips_order_id"), "interrupted_trips", ["order_id"], unique=False
+    )
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("earning", name="ledgerentrykind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("available_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["drivers.id"], name=op.f("fk_ledger_entries_driver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_ledger_entries_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index(
+        "uq_ledger_entries_earning",
+        "ledger_entries",
+        ["order_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'earning'"),
+    )
+    op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "result",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                "expired",
+                "taken",
+                name="offerresult",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pickup_distance_km", sa.Double(), nullable=False),
+        sa.Column("pickup_minutes", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["driver_id"], ["drivers.id"], name=op.f("fk_offers_driver_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_offers_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+    )
+    op.create_index(
+        op.f("ix_offers_order_id_driver_id"), "offers", ["order_id", "driver_id"], unique=False
+    )
+    op.create_index(
+        "ix_offers_pending_expiry",
+        "offers",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("result = 'pending'"),
+    )
+    op.create_index(
+        "uq_offers_accepted",
+        "offers",
+        ["order_id"],
+        unique=True,
+        postgresql_where=sa.text("result = 'accepted' AND revoked_at IS NULL"),
+    )
+    op.create_index(
+        "uq_offers_pending",
+        "offers",
+        ["driver_id"],
+        unique=True,
+        postgresql_where=sa.text("result = 'pending'"),
+    )
+    op.create_table(
+        "operator_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "order_unassigned",
+                "order_held",
+                "reservation_conflict",
+                "reservation_not_started",
+                "unknown_terminal",
+                "late_arrival",
+                "long_wait",
+                "trip_needs_settlement",
+                "logout_during_trip",
+                "driver_details_changed",
+                "suspended_driver_has_order",
+                name="alertkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("deduplication_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["drivers.id"], name=op.f("fk_operator_alerts_driver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_operator_alerts_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operator_alerts")),
+        sa.UniqueConstraint("deduplication_key", name=op.f("uq_operator_alerts_deduplication_key")),
+    )
+    op.create_index(
+        op.f("ix_operator_alerts_created_at_id"),
+        "operator_alerts",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_operator_alerts_unresolved",
+        "operator_alerts",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )

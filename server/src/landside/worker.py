@@ -1,0 +1,43 @@
+from celery import Celery
+from sqlalchemy import func, select
+
+from landside.context import AppContext
+from landside.periodic import DEFAULT_QUEUE, PeriodicTask
+
+PERIODIC_TASKS: list[PeriodicTask] = []
+
+
+def run_exclusively(task: PeriodicTask, context: AppContext) -> None:
+    """Skip this run if any worker is running the task, so that a slow task takes one thread."""
+    with context.engine.begin() as connection:
+        if connection.scalar(select(func.pg_try_advisory_xact_lock(func.hashtext(task.name)))):
+            task.function(context)
+
+
+def register_task(worker: Celery, task: PeriodicTask, context: AppContext) -> None:
+    @worker.task(name=task.name, shared=False)
+    def run_task() -> None:
+        run_exclusively(task, context)
+
+    # A run that waits longer than its interval has been superseded by the next one.
+    worker.add_periodic_task(
+        task.interval_seconds, run_task.s(), queue=task.queue, expires=task.interval_seconds + 1
+    )
+
+
+def create_worker(context: AppContext) -> Celery:
+    worker = Celery("landside", broker=context.settings.redis_url, set_as_current=False)
+    worker.conf.update(
+        task_default_queue=DEFAULT_QUEUE,
+        task_ignore_result=True,
+        worker_pool="threads",
+        worker_concurrency=context.settings.database_pool_size,
+        worker_hijack_root_logger=False,
+        worker_enable_remote_control=False,
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        beat_scheduler="celery.beat:Scheduler",
+    )
+    for task in PERIODIC_TASKS:
+        register_task(worker, task, context)
+    return worker
