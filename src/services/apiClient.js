@@ -18,7 +18,7 @@ export const apiClient = axios.create({ baseURL: API_URL, timeout: REQUEST_TIMEO
 export const refreshTokens = shareInFlight(async () => {
   const sessionNumber = getSessionNumber();
   const { driverId, refreshToken } = getCredentials();
-  /** @type {import('./schema').components['schemas']['Tokens']} */
+  /** @type {import('./schema').components['schemas']['TokensResponse']} */
   const tokens = await apiClient.post('/auth/refresh', { refreshToken }, { isPublic: true });
   if (sessionNumber !== getSessionNumber()) return;
   await saveCredentials({ driverId, ...tokens }).catch(reportError);

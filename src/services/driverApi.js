@@ -2,20 +2,20 @@ import { apiClient } from './apiClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {Promise<Schemas['Driver']>} */
+/** @returns {Promise<Schemas['DriverResponse']>} */
 export function fetchDriver() {
   return apiClient.get('/me');
 }
 
 /**
- * @param {Schemas['DriverUpdate']} changes
- * @returns {Promise<Schemas['Driver']>}
+ * @param {Schemas['ProfilePatch']} changes
+ * @returns {Promise<Schemas['DriverResponse']>}
  */
 export function updateDriver(changes) {
   return apiClient.patch('/me', changes);
 }
 
-/** @returns {Promise<Schemas['DriverState']>} */
+/** @returns {Promise<Schemas['DriverStateResponse']>} */
 export function fetchDriverState() {
   return apiClient.get('/me/state');
 }

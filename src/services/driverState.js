@@ -7,7 +7,7 @@ import { connectionStore } from './socket';
 const IN_PROGRESS_STATUSES = ['en_route', 'arrived', 'on_board'];
 const INITIAL_DRIVER_STATE = { online: false, offer: null, activeOrder: null };
 
-/** @returns {import('./schema').components['schemas']['DriverState']} */
+/** @returns {import('./schema').components['schemas']['DriverStateResponse']} */
 export function getDriverState() {
   return queryClient.getQueryData(queryKeys.driverState) ?? INITIAL_DRIVER_STATE;
 }

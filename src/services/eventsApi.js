@@ -2,7 +2,7 @@ import { apiClient } from './apiClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {Promise<Schemas['DriverEvents']>} */
+/** @returns {Promise<Schemas['EventsResponse']>} */
 export function fetchEvents() {
   return apiClient.get('/events');
 }

@@ -3,8 +3,8 @@ import { apiClient } from './apiClient';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /**
- * @param {Schemas['Location'][]} locations
- * @returns {Promise<Schemas['DriverEvents']>}
+ * @param {Schemas['LocationReport'][]} locations
+ * @returns {Promise<Schemas['EventsResponse']>}
  */
 export function postLocations(locations) {
   return apiClient.post('/locations', { locations });

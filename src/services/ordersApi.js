@@ -4,7 +4,7 @@ import { apiClient } from './apiClient';
 
 /**
  * @param {string} orderId
- * @returns {Promise<Schemas['Order']>}
+ * @returns {Promise<Schemas['OrderResponse']>}
  */
 export function fetchOrder(orderId) {
   return apiClient.get(`/orders/${orderId}`);
