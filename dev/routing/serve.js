@@ -9,6 +9,8 @@ const { Actor } = require('@valhallajs/valhallajs');
 const { prepareEngineConfig } = require('./tiles');
 
 const USAGE = 'Usage: [OSM_EXTRACT=FILE] node dev/routing/serve.js --port N --traffic-extract FILE';
+// Longer than a client keeps an idle connection, so that none is closed while being reused.
+const KEEP_ALIVE_TIMEOUT_MS = 60_000;
 const ACTOR_METHODS = new Map([
   ['/locate', 'locate'],
   ['/route', 'route'],
@@ -38,12 +40,15 @@ function main() {
     trafficExtractPath: path.resolve(values['traffic-extract']),
   });
   const actor = new Actor(config);
-  const server = http.createServer(async (request, response) => {
-    const [statusCode, body] = await callActor(actor, request);
-    response.statusCode = statusCode;
-    response.setHeader('Content-Type', 'application/json');
-    response.end(JSON.stringify(body));
-  });
+  const server = http.createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    async (request, response) => {
+      const [statusCode, body] = await callActor(actor, request);
+      response.statusCode = statusCode;
+      response.setHeader('Content-Type', 'application/json');
+      response.end(JSON.stringify(body));
+    },
+  );
   server.listen(Number(values.port), '127.0.0.1', () => {
     console.log(`Valhalla is listening on http://127.0.0.1:${server.address().port}`);
   });

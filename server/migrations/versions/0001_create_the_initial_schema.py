@@ -64,6 +64,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_drivers_created_at_id"), "drivers", ["created_at", "id"], unique=False)
     op.create_table(
+        "hook_turns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hook_turns")),
+    )
+    op.create_table(
+        "incidents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("closure", "slowdown", name="incidentkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("speed_kph", sa.Integer(), nullable=True),
+        sa.Column("geometry", sa.Text(), nullable=False),
+        sa.Column("road_names", sa.Text(), nullable=False),
+        sa.Column("length_meters", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_incidents")),
+    )
+    op.create_index(op.f("ix_incidents_expires_at"), "incidents", ["expires_at"], unique=False)
+    op.create_table(
         "audit_records",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("api_key_id", sa.Uuid(), nullable=False),

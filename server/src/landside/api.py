@@ -10,6 +10,8 @@ from landside.error_handlers import add_error_handlers
 from landside.errors import InvalidFieldsError, ServiceUnavailableError, describe_errors
 from landside.middleware import RequestMetadataMiddleware
 from landside.operators import endpoints as operators
+from landside.routing import endpoints as routing
+from landside.routing import operator_endpoints as operator_routing
 
 MAX_BODY_BYTES = 64 * 1024
 
@@ -21,6 +23,8 @@ ROUTERS = [
     drivers.driver_router,
     operator_drivers.operator_router,
     operators.operator_router,
+    operator_routing.operator_router,
+    routing.driver_router,
 ]
 
 

@@ -1,3 +1,4 @@
+from pathlib import Path
 from typing import Annotated
 
 from pydantic import AfterValidator, NonNegativeInt, PositiveInt, SecretStr
@@ -36,6 +37,8 @@ class Settings(DatabaseSettings):
 
     redis_url: str
     routing_url: str
+    # Only the worker for the traffic queue needs this.
+    traffic_extract_path: Path | None = None
 
     jwt_secret: StrongSecret
     encryption_secret: StrongSecret

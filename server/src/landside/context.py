@@ -14,6 +14,7 @@ from landside.adapters import Adapters
 from landside.config import Settings
 from landside.database import create_database_engine
 from landside.events.publisher import EventPublisher, take_queued_events
+from landside.routing.engine import RoutingEngine
 
 REDIS_TIMEOUT_SECONDS = 2
 
@@ -27,6 +28,7 @@ class AppContext:
     engine: Engine
     redis: Redis
     event_publisher: EventPublisher
+    routing_engine: RoutingEngine
 
     @contextmanager
     def begin_transaction(self) -> Iterator[Session]:
@@ -42,6 +44,7 @@ class AppContext:
     def close(self) -> None:
         self.engine.dispose()
         self.redis.close()
+        self.routing_engine.close()
 
 
 def create_context(settings: Settings, adapters: Adapters) -> AppContext:
@@ -58,6 +61,7 @@ def create_context(settings: Settings, adapters: Adapters) -> AppContext:
             retry=Retry(NoBackoff(), retries=1),
         ),
         event_publisher=EventPublisher(settings.redis_url, REDIS_TIMEOUT_SECONDS),
+        routing_engine=RoutingEngine(settings.routing_url),
     )
 
 

@@ -3,8 +3,11 @@ from sqlalchemy import func, select
 
 from landside.context import AppContext
 from landside.periodic import DEFAULT_QUEUE, PeriodicTask
+from landside.routing import tasks as routing
 
-PERIODIC_TASKS: list[PeriodicTask] = []
+PERIODIC_TASKS: list[PeriodicTask] = [
+    *routing.PERIODIC_TASKS,
+]
 
 
 def run_exclusively(task: PeriodicTask, context: AppContext) -> None:

@@ -1,0 +1,35 @@
+"""Adapts Valhalla's en-AU instructions to what Australian drivers say."""
+
+import re
+
+HOOK_TURN_PHRASE = "Make a right hook turn from the left lane"
+RIGHT_TURN_PATTERN = re.compile(r"(Turn|Make a sharp) right")
+# A voice prompt can end with the following maneuver: "Turn left. Then Turn right."
+FOLLOWING_MANEUVER_SEPARATOR = ". Then"
+
+REPLACEMENTS = [
+    (re.compile(pattern), replacement)
+    for pattern, replacement in [
+        (r"meter(s?)\b", r"metre\1"),
+        (r"\btoward\b", "towards"),
+        # Drivers use a street's name and not its metropolitan route number: "Swan Street/20".
+        (r"(/|, )\d{1,3}(?=[./,]| towards)", ""),
+        (r" Continue on \d{1,3}\.", ""),
+        (r"^Continue on \d{1,3} for", "Continue for"),
+    ]
+]
+
+
+def localize_instruction(text: str) -> str:
+    for pattern, replacement in REPLACEMENTS:
+        text = pattern.sub(replacement, text)
+    return text
+
+
+def announce_hook_turns(text: str, *, is_hook_turn: bool, is_before_hook_turn: bool) -> str:
+    own_text, separator, following_text = text.partition(FOLLOWING_MANEUVER_SEPARATOR)
+    if is_hook_turn:
+        own_text = RIGHT_TURN_PATTERN.sub(HOOK_TURN_PHRASE, own_text)
+    if is_before_hook_turn:
+        following_text = RIGHT_TURN_PATTERN.sub(HOOK_TURN_PHRASE, following_text)
+    return own_text + separator + following_text
