@@ -1,24 +1,30 @@
 import { createFakeAppState } from './appState';
+import { createFakeAudioRecorder } from './audioRecorder';
 import { createFakeCrashReporter } from './crashReporter';
 import { createFakeHaptics } from './haptics';
+import { createFakeKeepAwake } from './keepAwake';
 import { createFakeLocation } from './location';
 import { createFakeMap } from './map';
 import { createFakeNetwork } from './network';
 import { createFakeOfferSound } from './offerSound';
 import { createFakePermissions } from './permissions';
 import { createFakeSecureStorage } from './secureStorage';
+import { createFakeSpeech } from './speech';
 
 /** One fake for each native adapter. In each, the controls follow the adapter's own functions. */
 export function createFakes() {
   return {
     appState: createFakeAppState(),
+    audioRecorder: createFakeAudioRecorder(),
     crashReporter: createFakeCrashReporter(),
     haptics: createFakeHaptics(),
+    keepAwake: createFakeKeepAwake(),
     location: createFakeLocation(),
     map: createFakeMap(),
     network: createFakeNetwork(),
     offerSound: createFakeOfferSound(),
     permissions: createFakePermissions(),
     secureStorage: createFakeSecureStorage(),
+    speech: createFakeSpeech(),
   };
 }

@@ -6,11 +6,15 @@ const STATIONARY = { heading: null, speedMps: 0, accuracyMeters: 5 };
 export function createFakeLocation() {
   const watchers = new Set();
   let position = { ...STATIONARY, ...PARKED_NEAR_MELBOURNE_AIRPORT };
+  let movePosition = (currentPosition) => currentPosition;
   let hasSignal = true;
   let backgroundHandler = null;
   let backgroundTimer = null;
 
-  const createFix = () => ({ ...position, timestampMs: Date.now() });
+  function createFix() {
+    position = movePosition(position);
+    return { ...position, timestampMs: Date.now() };
+  }
   const runBackgroundTask = () => hasSignal && backgroundHandler([createFix()]);
 
   return {
@@ -43,6 +47,10 @@ export function createFakeLocation() {
     setPosition(nextPosition) {
       position = { ...STATIONARY, ...nextPosition };
       watchers.forEach((emitFix) => emitFix());
+    },
+    /** `motion` maps the last position to the next, once for each fix. */
+    setMotion(motion) {
+      movePosition = motion;
     },
     setHasSignal(value) {
       hasSignal = value;

@@ -1,24 +1,30 @@
 import { io } from 'socket.io-client';
 
 import { appState } from './appState';
+import { audioRecorder } from './audioRecorder';
 import { crashReporter } from './crashReporter';
 import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
 import { location } from './location';
 import { map } from './map';
 import { network } from './network';
 import { offerSound } from './offerSound';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
+import { speech } from './speech';
 
 export const adapters = {
   appState,
+  audioRecorder,
   crashReporter,
   createSocket: io,
   haptics,
+  keepAwake,
   location,
   map,
   network,
   offerSound,
   permissions,
   secureStorage,
+  speech,
 };

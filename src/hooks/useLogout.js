@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { activeOrderStore } from '../services/activeOrder';
 import { flushPendingUploads, logOut } from '../services/authentication';
-import { getDriverState } from '../services/driverState';
 
 /**
  * The logout flow. `confirmation` names the question to ask: `trip_in_progress`, `unsent_uploads`
@@ -18,7 +18,7 @@ export function useLogout() {
   });
 
   function requestLogout() {
-    if (getDriverState().activeOrder) setConfirmation('trip_in_progress');
+    if (activeOrderStore.getState()) setConfirmation('trip_in_progress');
     else mutate({ shouldDiscardUploads: false });
   }
 

@@ -1,4 +1,7 @@
+import { ActiveTripScreen } from '../screens/ActiveTripScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { NameSignScreen } from '../screens/NameSignScreen';
+import { TripSummaryScreen } from '../screens/TripSummaryScreen';
 
 // Each key is a route name. The first screen of a group is the one that it opens with.
 
@@ -15,4 +18,8 @@ export const tabScreens = {
 };
 
 /** Pushed over the tabs. */
-export const stackScreens = {};
+export const stackScreens = {
+  ActiveTrip: ActiveTripScreen,
+  NameSign: NameSignScreen,
+  TripSummary: TripSummaryScreen,
+};

@@ -1,7 +1,8 @@
 import { i18n } from '../locales/i18n';
 import { combineSubscriptions } from '../utils/createEmitter';
+import { activeOrderStore } from './activeOrder';
 import { getAdapters } from './adapterRegistry';
-import { getDriverState, hasDriverState, onDriverStateChange } from './driverState';
+import { hasDriverState, onDriverStateChange } from './driverState';
 import { reportError } from './errorReporting';
 import { isSharingLocation, reportPosition } from './locationReporting';
 import { ensureDriverState } from './onlineStatus';
@@ -23,7 +24,7 @@ function getRequiredMode() {
   if (!isSignedIn() || !permissions || !hasDriverState()) return 'unknown';
   const isAllowed = canReadLocation(permissions) && permissions.backgroundLocation === 'granted';
   if (!isAllowed || !isSharingLocation()) return 'stopped';
-  return getDriverState().activeOrder ? 'trip' : 'online';
+  return activeOrderStore.getState() ? 'trip' : 'online';
 }
 
 async function applyRequiredMode() {
@@ -72,5 +73,6 @@ export function startBackgroundLocation({ location, appState }) {
     permissionsStore.subscribe(synchronizeUpdates),
     appState.subscribe(synchronizeUpdates),
     onDriverStateChange(synchronizeUpdates),
+    activeOrderStore.subscribe(synchronizeUpdates),
   ]);
 }

@@ -1,4 +1,5 @@
 import { combineSubscriptions } from '../utils/createEmitter';
+import { activeOrderStore } from './activeOrder';
 import { getAdapters } from './adapterRegistry';
 import { receiveDriverEvents } from './driverEvents';
 import { getDriverState, onDriverStateChange } from './driverState';
@@ -15,8 +16,7 @@ let lastReportAtMs = 0;
 
 /** A position leaves the phone only while the driver is online or on a trip. */
 export function isSharingLocation() {
-  const { online, activeOrder } = getDriverState();
-  return isSignedIn() && (online || activeOrder !== null);
+  return isSignedIn() && (getDriverState().online || activeOrderStore.getState() !== null);
 }
 
 /**

@@ -1,14 +1,18 @@
 import { combineSubscriptions } from '../utils/createEmitter';
+import { startActiveOrder } from './activeOrder';
 import { registerAdapters } from './adapterRegistry';
 import { startBackgroundLocation } from './backgroundLocation';
 import { startDriverEvents } from './driverEvents';
 import { startCacheSync } from './driverState';
 import { startForegroundLocation } from './foregroundLocation';
+import { startGuidance } from './guidance';
 import { startLocationReporting } from './locationReporting';
 import { startOnlineStatus } from './onlineStatus';
 import { startPermissions } from './permissions';
+import { startRecording } from './recording';
 import { startSession } from './session';
 import { startSocket } from './socket';
+import { startStageQueue } from './stageQueue';
 
 // Each function takes the adapters, subscribes to what it needs, and returns a stop function.
 const START_FUNCTIONS = [
@@ -17,6 +21,10 @@ const START_FUNCTIONS = [
   startSocket,
   startDriverEvents,
   startCacheSync,
+  startStageQueue,
+  startActiveOrder,
+  startGuidance,
+  startRecording,
   startOnlineStatus,
   startLocationReporting,
   startForegroundLocation,

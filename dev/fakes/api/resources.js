@@ -2,6 +2,7 @@ import { authHandlers, createAuthState } from './auth';
 import { createDriverState, driverHandlers } from './driver';
 import { createEventsState, eventsHandlers } from './events';
 import { createOrdersState, ordersHandlers } from './orders';
+import { createTripsState, tripsHandlers } from './trips';
 
 /** `'METHOD /path/{param}': ({ state, params, query, body, headers }) => responseBody`. */
 export const defaultHandlers = {
@@ -9,6 +10,7 @@ export const defaultHandlers = {
   ...driverHandlers,
   ...eventsHandlers,
   ...ordersHandlers,
+  ...tripsHandlers,
 };
 
 export function createInitialState() {
@@ -17,5 +19,6 @@ export function createInitialState() {
     ...createDriverState(),
     ...createEventsState(),
     ...createOrdersState(),
+    ...createTripsState(),
   };
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useActiveOrder } from '../../hooks/useActiveOrder';
 import { useIsReconnecting } from '../../hooks/useConnectionState';
-import { useDriverState } from '../../hooks/useDriverState';
 import { spacing } from '../../styles/tokens';
 import { Banner } from '../Banner';
 
@@ -13,7 +13,7 @@ export function ConnectionBannerLayout({ children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isReconnecting = useIsReconnecting();
-  const hasActiveOrder = Boolean(useDriverState().data?.activeOrder);
+  const hasActiveOrder = Boolean(useActiveOrder());
   const [bannerHeight, setBannerHeight] = useState(0);
   const contentInsets = isReconnecting ? { ...insets, top: insets.top + bannerHeight } : insets;
 

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { useGuidance } from '../../hooks/useGuidance';
+import { useServerTime } from '../../hooks/useServerTime';
+import {
+  convertToLocalDateTime,
+  formatDistance,
+  formatDuration,
+  formatTime,
+} from '../../utils/formatters';
+import { Text } from '../Text';
+
+const CLOCK_INTERVAL_MS = 10_000;
+
+/** "9 min · 4.8 km · 10:31 am", or the kind of the next stop while there is no route. */
+export function ArrivalEstimate({ order }) {
+  const { t } = useTranslation();
+  const progress = useGuidance((snapshot) => snapshot.progress);
+  const nowMs = useServerTime(CLOCK_INTERVAL_MS);
+  if (!progress || progress.hasArrived) {
+    return <Text variant="title">{t(`trip.headingTo.${order.status}`)}</Text>;
+  }
+
+  const { remainingMeters, remainingSeconds } = progress;
+  const arrivalAt = convertToLocalDateTime(
+    nowMs + remainingSeconds * 1000,
+    order.scheduledPickupAt,
+  );
+  return (
+    <Text variant="title" isTabular>
+      {formatDuration(Math.max(1, remainingSeconds / 60))}
+      <Text color="textSecondary" isTabular>
+        {` · ${formatDistance(remainingMeters)} · ${formatTime(arrivalAt).replace(' ', '\u00a0')}`}
+      </Text>
+    </Text>
+  );
+}

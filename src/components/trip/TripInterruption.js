@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatCurrency } from '../../utils/formatters';
+import { Banner } from '../Banner';
+import { TripOutcome } from './TripOutcome';
+
+const ICONS = { held: 'pause-circle', cancelled: 'close-circle', reassigned: 'swap-horizontal' };
+
+/** Replaces the trip when it was held, cancelled or reassigned before the passenger boarded. */
+export function TripInterruption({ reason, order }) {
+  const { t } = useTranslation();
+  const paidCents = reason === 'cancelled' ? order.fare.netCents : 0;
+  return (
+    <TripOutcome
+      hasDispatchButton
+      icon={ICONS[reason]}
+      tone="warning"
+      title={t(`trip.interrupted.${reason}.title`)}
+      message={t(`trip.interrupted.${reason}.message`)}
+    >
+      {reason === 'held' ? (
+        <Banner
+          tone="warning"
+          icon="airplane"
+          message={t(`trip.holdReason.${order.holdReason}`, { number: order.flight.number })}
+        />
+      ) : null}
+      {paidCents > 0 ? (
+        <Banner
+          tone="success"
+          message={t('trip.cancellationPay', { amount: formatCurrency(paidCents) })}
+        />
+      ) : null}
+    </TripOutcome>
+  );
+}

@@ -1,0 +1,32 @@
+import { getAdapters } from './adapterRegistry';
+import { reportError } from './errorReporting';
+import { putRecording } from './recordingsApi';
+import { flushStageQueue } from './stageQueue';
+import { createUploadQueue, isRejection } from './uploadQueue';
+
+async function uploadSegment(segment) {
+  const { audioRecorder } = getAdapters();
+  const filePart = audioRecorder.getFormPart(segment.path);
+  if (!filePart) return;
+  // The server accepts audio only for a trip that it knows has boarded.
+  await flushStageQueue();
+  try {
+    await putRecording(segment, filePart);
+  } catch (error) {
+    if (!isRejection(error)) throw error;
+    reportError(new Error(`Recording id=${segment.id} was rejected with code=${error.code}`));
+  }
+  deleteSegmentFile(segment);
+}
+
+export function deleteSegmentFile(segment) {
+  getAdapters().audioRecorder.deleteFile(segment.path);
+}
+
+/** Holds `{ id, orderId, path, startedAt, durationSec }` until the server has stored the audio. */
+export const recordingUploadQueue = createUploadQueue({
+  key: 'recordingUploads',
+  version: 1,
+  sendItem: uploadSegment,
+  discardItem: deleteSegmentFile,
+});

@@ -1,0 +1,63 @@
+import { buildFix, buildRightTurnRoute } from '../../../testSupport/routeFixtures';
+import { prepareRoute } from './prepareRoute';
+import { isRetryDue, isWorthSwitching, recordAttempt, shouldReroute } from './rerouting';
+import { createTracking } from './tracking';
+
+const route = prepareRoute(buildRightTurnRoute());
+const carParkFix = buildFix({ north: 500, east: 100 });
+const offRoute = { ...createTracking(), offsetMeters: 500, isOffRoute: true, lastFix: carParkFix };
+const attempt = recordAttempt(null, carParkFix, 0);
+
+describe('shouldReroute', () => {
+  it('is true as soon as the vehicle is off the route', () => {
+    expect(shouldReroute({ route, tracking: offRoute, attempt: null, nowMs: 0 })).toBe(true);
+  });
+
+  it('is false while the vehicle stays where the last route was requested', () => {
+    expect(shouldReroute({ route, tracking: offRoute, attempt, nowMs: 600_000 })).toBe(false);
+  });
+
+  it('is true again after the delay and 50 m of travel', () => {
+    const tracking = { ...offRoute, lastFix: buildFix({ north: 500, east: 160 }) };
+
+    expect(shouldReroute({ route, tracking, attempt, nowMs: 5000 })).toBe(true);
+  });
+
+  it('is true without travel when the last request failed', () => {
+    const failed = { ...attempt, hasFailed: true };
+
+    expect(shouldReroute({ route, tracking: offRoute, attempt: failed, nowMs: 5000 })).toBe(true);
+  });
+
+  it.each([
+    [100, false],
+    [200, true],
+  ])('%i m past the destination, is %s', (metersPast, expected) => {
+    const lastFix = buildFix({ north: 1000, east: 1000 + metersPast });
+    const tracking = { ...offRoute, offsetMeters: route.distanceMeters, lastFix };
+
+    expect(shouldReroute({ route, tracking, attempt: null, nowMs: 0 })).toBe(expected);
+  });
+});
+
+describe('isRetryDue', () => {
+  it.each([
+    [1, 5000],
+    [2, 10_000],
+    [4, 40_000],
+    [20, 60_000],
+  ])('after attempt %i, becomes true at %i ms', (count, delayMs) => {
+    const results = [delayMs - 1, delayMs].map((nowMs) => isRetryDue({ ...attempt, count }, nowMs));
+
+    expect(results).toEqual([false, true]);
+  });
+});
+
+describe('isWorthSwitching', () => {
+  it.each([
+    [119, false],
+    [120, true],
+  ])('for a saving of %i s, is %s', (savedSeconds, expected) => {
+    expect(isWorthSwitching(1000, 1000 - savedSeconds)).toBe(expected);
+  });
+});

@@ -1,0 +1,12 @@
+export function isNoShow(order) {
+  return order.status === 'cancelled' && order.cancellationReason === 'no_show';
+}
+
+/** Returns `held`, `cancelled` or `reassigned` when the operator or a flight ended the trip. */
+export function getInterruptionReason(order, error) {
+  if (error?.status === 404) return 'reassigned';
+  if (!order || isNoShow(order)) return null;
+  if (order.status === 'cancelled') return 'cancelled';
+  if (order.holdReason) return 'held';
+  return ['open', 'offered', 'assigned'].includes(order.status) ? 'reassigned' : null;
+}
