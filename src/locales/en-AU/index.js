@@ -3,3 +3,7 @@ export { default as common } from './common.json';
 export { default as map } from './map.json';
 export { default as guidance } from './guidance.json';
 export { default as trip } from './trip.json';
+export { default as order } from './order.json';
+export { default as flight } from './flight.json';
+export { default as reservations } from './reservations.json';
+export { default as notifications } from './notifications.json';
