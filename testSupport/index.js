@@ -1,4 +1,5 @@
 export { buildDriver } from '../dev/fakes/api/driver';
+export { buildEarnings, buildLedgerEntry } from '../dev/fakes/api/earnings';
 export { FakeApiError } from '../dev/fakes/api/errors';
 export { buildOrder } from '../dev/fakes/api/orders';
 export { getCurrentRoute, navigateTo, renderApp, restartApp } from './renderApp';

@@ -2,5 +2,6 @@
 export const queryKeys = {
   driver: ['driver'],
   driverState: ['driverState'],
+  earnings: ['earnings'],
   order: (orderId) => ['order', orderId],
 };

@@ -4,6 +4,7 @@ import { registerAdapters } from './adapterRegistry';
 import { startBackgroundLocation } from './backgroundLocation';
 import { startDriverEvents } from './driverEvents';
 import { startCacheSync } from './driverState';
+import { startEarningsSync } from './earningsSync';
 import { startForegroundLocation } from './foregroundLocation';
 import { startGuidance } from './guidance';
 import { startLocationReporting } from './locationReporting';
@@ -21,6 +22,7 @@ const START_FUNCTIONS = [
   startSocket,
   startDriverEvents,
   startCacheSync,
+  startEarningsSync,
   startStageQueue,
   startActiveOrder,
   startGuidance,

@@ -1,5 +1,6 @@
 import { authHandlers, createAuthState } from './auth';
 import { createDriverState, driverHandlers } from './driver';
+import { createEarningsState, earningsHandlers } from './earnings';
 import { createEventsState, eventsHandlers } from './events';
 import { createOrdersState, ordersHandlers } from './orders';
 import { createTripsState, tripsHandlers } from './trips';
@@ -8,6 +9,7 @@ import { createTripsState, tripsHandlers } from './trips';
 export const defaultHandlers = {
   ...authHandlers,
   ...driverHandlers,
+  ...earningsHandlers,
   ...eventsHandlers,
   ...ordersHandlers,
   ...tripsHandlers,
@@ -17,6 +19,7 @@ export function createInitialState() {
   return {
     ...createAuthState(),
     ...createDriverState(),
+    ...createEarningsState(),
     ...createEventsState(),
     ...createOrdersState(),
     ...createTripsState(),

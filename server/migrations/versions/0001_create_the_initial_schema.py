@@ -91,6 +91,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_incidents_expires_at"), "incidents", ["expires_at"], unique=False)
     op.create_table(
+        "payout_batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "created", "confirmed", "rejected", name="batchstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("processing_date", sa.Date(), nullable=False),
+        sa.Column("payout_count", sa.Integer(), nullable=False),
+        sa.Column("total_cents", sa.BigInteger(), nullable=False),
+        sa.Column("encrypted_file", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payout_batches")),
+    )
+    op.create_index(
+        op.f("ix_payout_batches_created_at_id"),
+        "payout_batches",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "audit_records",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("api_key_id", sa.Uuid(), nullable=False),
@@ -248,6 +271,37 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "payout_methods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("bank", "card", name="payoutmethodkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("account_name", sa.Text(), nullable=True),
+        sa.Column("bsb", sa.Text(), nullable=True),
+        sa.Column("encrypted_destination", sa.LargeBinary(), nullable=False),
+        sa.Column("last_four", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["drivers.id"], name=op.f("fk_payout_methods_driver_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payout_methods")),
+    )
+    op.create_index(
+        op.f("ix_payout_methods_driver_id"), "payout_methods", ["driver_id"], unique=False
+    )
+    op.create_index(
+        "uq_payout_methods_default",
+        "payout_methods",
+        ["driver_id"],
+        unique=True,
+        postgresql_where=sa.text("is_default"),
+    )
+    op.create_table(
         "terminals",
         sa.Column("airport_code", sa.Text(), nullable=False),
         sa.Column("code", sa.Text(), nullable=False),
@@ -261,6 +315,20 @@ def upgrade() -> None:
             ["airport_code"], ["airports.code"], name=op.f("fk_terminals_airport_code")
         ),
         sa.PrimaryKeyConstraint("airport_code", "code", name=op.f("pk_terminals")),
+    )
+    op.create_table(
+        "card_setups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("method_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["drivers.id"], name=op.f("fk_card_setups_driver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["method_id"], ["payout_methods.id"], name=op.f("fk_card_setups_method_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_card_setups")),
     )
     op.create_table(
         "orders",
@@ -405,6 +473,71 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('en_route', 'arrived', 'on_board')"),
     )
     op.create_table(
+        "payouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("method_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("fee_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "processing",
+                "paid",
+                "failed",
+                name="payoutstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("processing_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("batch_id", sa.Uuid(), nullable=True),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "fee_cents >= 0 AND amount_cents > fee_cents",
+            name=op.f("ck_payouts_amount_exceeds_fee"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["batch_id"], ["payout_batches.id"], name=op.f("fk_payouts_batch_id")
+        ),
+        sa.ForeignKeyConstraint(["driver_id"], ["drivers.id"], name=op.f("fk_payouts_driver_id")),
+        sa.ForeignKeyConstraint(
+            ["method_id"], ["payout_methods.id"], name=op.f("fk_payouts_method_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payouts")),
+        sa.UniqueConstraint(
+            "driver_id", "idempotency_key", name=op.f("uq_payouts_driver_id_idempotency_key")
+        ),
+    )
+    op.create_index(op.f("ix_payouts_batch_id"), "payouts", ["batch_id"], unique=False)
+    op.create_index(op.f("ix_payouts_created_at_id"), "payouts", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_payouts_driver_id_created_at_id"),
+        "payouts",
+        ["driver_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_payouts_due",
+        "payouts",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_payouts_status_created_at_id"),
+        "payouts",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "interrupted_trips",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -443,20 +576,58 @@ def upgrade() -> None:
         sa.Column("driver_id", sa.Uuid(), nullable=False),
         sa.Column(
             "kind",
-            sa.Enum("earning", name="ledgerentrykind", native_enum=False, length=40),
+            sa.Enum(
+                "earning",
+                "adjustment",
+                "payout",
+                "payout_fee",
+                "payout_refund",
+                name="ledgerentrykind",
+                native_enum=False,
+                length=40,
+            ),
             nullable=False,
         ),
         sa.Column("amount_cents", sa.Integer(), nullable=False),
-        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("commission_cents", sa.Integer(), nullable=False),
         sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("available_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("payout_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["driver_id"], ["drivers.id"], name=op.f("fk_ledger_entries_driver_id")
         ),
         sa.ForeignKeyConstraint(
             ["order_id"], ["orders.id"], name=op.f("fk_ledger_entries_order_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["payout_id"], ["payouts.id"], name=op.f("fk_ledger_entries_payout_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+        sa.UniqueConstraint("payout_id", "kind", name=op.f("uq_ledger_entries_payout_id_kind")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_driver_id_available_at"),
+        "ledger_entries",
+        ["driver_id", "available_at"],
+        unique=False,
+        postgresql_include=["amount_cents"],
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_driver_id_occurred_at_id"),
+        "ledger_entries",
+        ["driver_id", "occurred_at", "id"],
+        unique=False,
+        postgresql_include=["kind", "amount_cents"],
+    )
+    op.create_index(
+        "uq_ledger_entries_adjustment",
+        "ledger_entries",
+        ["driver_id", "idempotency_key"],
+        unique=True,
+        postgresql_where=sa.text("idempotency_key IS NOT NULL"),
     )
     op.create_index(
         "uq_ledger_entries_earning",

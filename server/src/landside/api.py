@@ -6,6 +6,7 @@ from landside.airports import endpoints as airports
 from landside.auth import endpoints as auth
 from landside.drivers import endpoints as drivers
 from landside.drivers import operator_endpoints as operator_drivers
+from landside.earnings import endpoints as earnings
 from landside.error_handlers import add_error_handlers
 from landside.errors import InvalidFieldsError, ServiceUnavailableError, describe_errors
 from landside.middleware import RequestMetadataMiddleware
@@ -21,6 +22,8 @@ ROUTERS = [
     auth.driver_router,
     auth.public_router,
     drivers.driver_router,
+    earnings.driver_router,
+    earnings.operator_router,
     operator_drivers.operator_router,
     operators.operator_router,
     operator_routing.operator_router,

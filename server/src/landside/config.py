@@ -47,3 +47,4 @@ class Settings(DatabaseSettings):
     dispatch_phone: PhoneNumber
     relay_phone: PhoneNumber | None = None
     cancellation_fee_cents: NonNegativeInt = 2500
+    card_payout_fee_cents: NonNegativeInt = 150
