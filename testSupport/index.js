@@ -1,3 +1,4 @@
+export { buildDocument } from '../dev/fakes/api/documents';
 export { buildDriver } from '../dev/fakes/api/driver';
 export { buildEarnings, buildLedgerEntry } from '../dev/fakes/api/earnings';
 export { FakeApiError } from '../dev/fakes/api/errors';
@@ -9,3 +10,4 @@ export {
   startTestServices,
   TEST_START_TIME,
 } from './testEnvironment';
+export { pressButton, pressRole, typeText } from './userActions';

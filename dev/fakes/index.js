@@ -1,5 +1,6 @@
 import { createFakeAppState } from './appState';
 import { createFakeAudioRecorder } from './audioRecorder';
+import { createFakeCamera } from './camera';
 import { createFakeCrashReporter } from './crashReporter';
 import { createFakeHaptics } from './haptics';
 import { createFakeKeepAwake } from './keepAwake';
@@ -16,6 +17,7 @@ export function createFakes() {
   return {
     appState: createFakeAppState(),
     audioRecorder: createFakeAudioRecorder(),
+    camera: createFakeCamera(),
     crashReporter: createFakeCrashReporter(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),

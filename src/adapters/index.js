@@ -2,6 +2,7 @@ import { io } from 'socket.io-client';
 
 import { appState } from './appState';
 import { audioRecorder } from './audioRecorder';
+import { camera } from './camera';
 import { crashReporter } from './crashReporter';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
@@ -15,6 +16,7 @@ import { speech } from './speech';
 
 export const adapters = {
   appState,
+  camera,
   audioRecorder,
   crashReporter,
   createSocket: io,

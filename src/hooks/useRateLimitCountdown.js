@@ -1,21 +1,26 @@
 import { useEffect, useState } from 'react';
 
-/** Counts down the `retryAfterSec` of a `rate_limited` error. It reads the clock on every tick. */
+// Shorter than a second, so that timer drift never skips a displayed value.
+const TICK_INTERVAL_MS = 250;
+
+/** Counts down a `retryAfterSec`. It reads the clock, because timers pause in the background. */
 export function useRateLimitCountdown() {
-  const [{ retryAtMs, nowMs }, setTimes] = useState({ retryAtMs: 0, nowMs: 0 });
-  const remainingMs = Math.max(0, retryAtMs - nowMs);
+  const [retryAtMs, setRetryAtMs] = useState(0);
+  const [remainingSeconds, setRemainingSeconds] = useState(0);
+  const isRunning = remainingSeconds > 0;
 
   useEffect(() => {
-    if (remainingMs === 0) return undefined;
-    const delayMs = remainingMs % 1000 || 1000;
-    const timer = setTimeout(() => setTimes({ retryAtMs, nowMs: Date.now() }), delayMs);
-    return () => clearTimeout(timer);
-  }, [retryAtMs, remainingMs]);
+    if (!isRunning) return undefined;
+    const timer = setInterval(() => {
+      setRemainingSeconds(Math.max(0, Math.ceil((retryAtMs - Date.now()) / 1000)));
+    }, TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isRunning, retryAtMs]);
 
   function startCountdown(durationSeconds) {
-    const startMs = Date.now();
-    setTimes({ retryAtMs: startMs + durationSeconds * 1000, nowMs: startMs });
+    setRetryAtMs(Date.now() + durationSeconds * 1000);
+    setRemainingSeconds(durationSeconds);
   }
 
-  return { remainingSeconds: Math.ceil(remainingMs / 1000), startCountdown };
+  return { remainingSeconds, startCountdown };
 }

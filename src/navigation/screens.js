@@ -1,24 +1,44 @@
 import { ActiveTripScreen } from '../screens/ActiveTripScreen';
+import { DispatchReadinessScreen } from '../screens/DispatchReadinessScreen';
+import { DocumentPhotoScreen } from '../screens/DocumentPhotoScreen';
+import { DocumentsScreen } from '../screens/DocumentsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { LicenceScreen } from '../screens/LicenceScreen';
 import { NameSignScreen } from '../screens/NameSignScreen';
+import { NewPasswordScreen } from '../screens/NewPasswordScreen';
+import { PasswordResetScreen } from '../screens/PasswordResetScreen';
+import { PermissionsScreen } from '../screens/PermissionsScreen';
+import { PersonalDetailsScreen } from '../screens/PersonalDetailsScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
+import { SignInScreen } from '../screens/SignInScreen';
 import { TripSummaryScreen } from '../screens/TripSummaryScreen';
+import { VehicleScreen } from '../screens/VehicleScreen';
 
 // Each key is a route name. The first screen of a group is the one that it opens with.
 
 export const signedOutScreens = {
-  SignIn: () => null,
+  SignIn: SignInScreen,
+  PasswordReset: PasswordResetScreen,
+  NewPassword: NewPasswordScreen,
 };
 
 export const onboardingScreens = {
-  Permissions: () => null,
+  Permissions: PermissionsScreen,
 };
 
 export const tabScreens = {
   Home: HomeScreen,
+  Profile: ProfileScreen,
 };
 
 /** Pushed over the tabs. */
 export const stackScreens = {
+  PersonalDetails: PersonalDetailsScreen,
+  Vehicle: VehicleScreen,
+  Licence: LicenceScreen,
+  Documents: DocumentsScreen,
+  DocumentPhoto: DocumentPhotoScreen,
+  DispatchReadiness: DispatchReadinessScreen,
   ActiveTrip: ActiveTripScreen,
   NameSign: NameSignScreen,
   TripSummary: TripSummaryScreen,

@@ -1,27 +1,33 @@
 import { authHandlers, createAuthState } from './auth';
+import { createDocumentsState, documentsHandlers } from './documents';
 import { createDriverState, driverHandlers } from './driver';
 import { createEarningsState, earningsHandlers } from './earnings';
 import { createEventsState, eventsHandlers } from './events';
 import { createOrdersState, ordersHandlers } from './orders';
+import { createPasswordResetState, passwordResetHandlers } from './passwordReset';
 import { createTripsState, tripsHandlers } from './trips';
 
 /** `'METHOD /path/{param}': ({ state, params, query, body, headers }) => responseBody`. */
 export const defaultHandlers = {
   ...authHandlers,
+  ...documentsHandlers,
   ...driverHandlers,
   ...earningsHandlers,
   ...eventsHandlers,
   ...ordersHandlers,
+  ...passwordResetHandlers,
   ...tripsHandlers,
 };
 
 export function createInitialState() {
   return {
     ...createAuthState(),
+    ...createDocumentsState(),
     ...createDriverState(),
     ...createEarningsState(),
     ...createEventsState(),
     ...createOrdersState(),
+    ...createPasswordResetState(),
     ...createTripsState(),
   };
 }

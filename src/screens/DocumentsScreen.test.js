@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildDocument, FakeApiError, navigateTo, pressButton, renderApp } from '../../testSupport';
+
+const UPLOAD_ROUTE = 'PUT /me/documents/{kind}';
+
+async function openLicencePhoto(options) {
+  const environment = await renderApp(options);
+  await navigateTo('Documents');
+  await pressButton('Add photo: Driver licence');
+  return environment;
+}
+
+test('shows why the operator rejected a document', async () => {
+  const documents = [buildDocument({ status: 'rejected', rejectionReason: 'Too blurry' })];
+  await renderApp({ arrange: ({ api }) => Object.assign(api.state, { documents }) });
+
+  await navigateTo('Documents');
+
+  expect(screen.getByText('Too blurry')).toBeOnTheScreen();
+});
+
+test('lists a document as in review after its photo is sent', async () => {
+  await openLicencePhoto();
+  await pressButton('Take photo');
+
+  await pressButton('Send for review');
+
+  expect(screen.getByText('In review')).toBeOnTheScreen();
+});
+
+test('uploads from the library when the camera is denied', async () => {
+  const { api } = await openLicencePhoto({ permissions: { camera: 'denied' } });
+  await pressButton('Choose from library');
+
+  await pressButton('Send for review');
+
+  expect(api.state.documents).toMatchObject([{ kind: 'licence' }]);
+});
+
+test('offers only the library when the camera fails to start', async () => {
+  await openLicencePhoto({ arrange: ({ adapters }) => adapters.camera.setIsAvailable(false) });
+
+  expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+});
+
+test('stays on the camera when the picker is cancelled', async () => {
+  const { adapters } = await openLicencePhoto();
+  adapters.camera.setLibraryFile(null);
+
+  await pressButton('Choose from library');
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+});
+
+test('disables the button during the upload', async () => {
+  const { api } = await openLicencePhoto();
+  api.setHandler(UPLOAD_ROUTE, () => new Promise(() => {}));
+  await pressButton('Take photo');
+
+  await pressButton('Send for review');
+
+  expect(screen.getByRole('button', { name: 'Sending 0%' })).toBeDisabled();
+});
+
+test.each([
+  [413, 'payload_too_large', /over 10 MB/],
+  [422, 'invalid_image', /JPEG, PNG or HEIC/],
+])('explains a %d %s and keeps the photo', async (status, code, expectedMessage) => {
+  const { api } = await openLicencePhoto();
+  api.setHandler(UPLOAD_ROUTE, () => {
+    throw new FakeApiError(status, code);
+  });
+  await pressButton('Take photo');
+
+  await pressButton('Send for review');
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your photo')).toBeOnTheScreen();
+});
+
+test('deletes a photo that the driver replaces', async () => {
+  const { adapters } = await openLicencePhoto();
+  await pressButton('Take photo');
+
+  await pressButton('Use another photo');
+
+  expect(adapters.camera.deletedPhotoCount).toBe(1);
+});

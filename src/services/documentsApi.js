@@ -1,0 +1,28 @@
+import { apiClient } from './apiClient';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+// A 10 MB photo takes this long at about 0.7 Mbit/s.
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** @returns {Promise<Schemas['DocumentList']>} */
+export function fetchDocuments() {
+  return apiClient.get('/me/documents');
+}
+
+/**
+ * @param {Schemas['Document']['kind']} kind
+ * @param {object} file The `file` of a photo from the camera adapter.
+ * @param {(fraction: number) => void} onProgress
+ * @returns {Promise<Schemas['Document']>}
+ */
+export function uploadDocument(kind, file, onProgress) {
+  const body = new FormData();
+  body.append('file', file);
+  return apiClient.put(`/me/documents/${kind}`, body, {
+    // Without it, axios sends a PUT from React Native as application/x-www-form-urlencoded.
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+  });
+}
