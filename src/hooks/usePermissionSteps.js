@@ -15,8 +15,8 @@ export function usePermissionSteps() {
     if (permissions[name] === 'granted') return 'granted';
     // Both platforms offer the background permission only on top of the foreground one.
     if (name === 'backgroundLocation' && getStepState('location') === 'off') return 'off';
-    const isAnswered = permissions[name] === 'denied' || answeredNames.includes(name);
-    return permissions.hasPrompted || isAnswered ? 'off' : 'pending';
+    // `denied` does not end a step: Android reports it for notifications before the first prompt.
+    return permissions.hasPrompted || answeredNames.includes(name) ? 'off' : 'pending';
   }
 
   const steps = PERMISSION_NAMES.map((name) => ({ name, state: getStepState(name) }));

@@ -51,6 +51,14 @@ test('acceptance 12: the next launch opens Home and requests nothing', async () 
   expect(adapters.permissions.requestedNames).toHaveLength(PERMISSION_NAMES.length);
 });
 
+test('requests notifications when the status is denied before the first prompt', async () => {
+  const { adapters } = await renderApp({ isFirstLaunch: true, permissions: { notifications: 'denied' } });
+
+  await answerEveryStep(/^Allow/);
+
+  expect(adapters.permissions.requestedNames).toContain('notifications');
+});
+
 test('"Not now" shows no system prompt', async () => {
   const { adapters } = await renderFirstLaunch();
 

@@ -6,12 +6,11 @@ import { ListRow } from '../components/ListRow';
 import { DriverFormScreen } from '../components/profile/DriverFormScreen';
 import { DriverLoader } from '../components/profile/DriverLoader';
 import { TextField } from '../components/TextField';
-import { formatPhoneNumber } from '../utils/formatters';
 
 function PersonalDetailsForm({ title, driver }) {
   const { t } = useTranslation();
   const form = useForm({
-    defaultValues: { name: driver.name, phone: formatPhoneNumber(driver.phone) },
+    defaultValues: { name: driver.name, phone: driver.phone },
   });
 
   return (

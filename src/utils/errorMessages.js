@@ -15,7 +15,14 @@ export function getErrorMessage(error, values) {
   return i18n.t([...listKeys('errors', error.code), 'common.errors.unknown'], values);
 }
 
-/** Translates one entry of a `validation_error`'s `fields` with the `fieldErrors` sections. */
-export function getFieldErrorMessage({ code }) {
-  return i18n.t([...listKeys('fieldErrors', code), 'common.fieldErrors.invalid']);
+/**
+ * Translates one entry of a `validation_error`'s `fields` with the `fieldErrors` sections: by its
+ * `code`, or else by the last segment of its `field` ("seats" for "vehicle.seats").
+ */
+export function getFieldErrorMessage({ field, code }) {
+  return i18n.t([
+    ...listKeys('fieldErrors', code),
+    ...listKeys('fieldErrors', field.split('.').pop()),
+    'common.fieldErrors.invalid',
+  ]);
 }

@@ -11,8 +11,12 @@ test('getErrorMessage omits the API message of an unknown code', () => {
   expect(getErrorMessage(error)).toBe('Something went wrong. Try again in a moment.');
 });
 
-test('getFieldErrorMessage returns the generic message for an unknown code', () => {
-  expect(getFieldErrorMessage({ code: 'unmapped_code' })).toBe(features.common.fieldErrors.invalid);
+test.each([
+  ['vehicle.make', 'string_too_long', features.common.fieldErrors.string_too_long],
+  ['vehicle.seats', 'unmapped_code', features.profile.fieldErrors.seats],
+  ['unmappedField', 'unmapped_code', features.common.fieldErrors.invalid],
+])('getFieldErrorMessage picks the most specific text for %s, %s', (field, code, expectedText) => {
+  expect(getFieldErrorMessage({ field, code })).toBe(expectedText);
 });
 
 test.each(['errors', 'fieldErrors'])('each code in %s is defined by one locale file', (section) => {

@@ -80,8 +80,3 @@ export function formatDistance(distanceMeters) {
     ? i18n.t('common.units.metres', { value: roundedMeters })
     : i18n.t('common.units.kilometres', { value: Math.round(distanceMeters / 100) / 10 });
 }
-
-/** "+61491570156" → "0491 570 156". Any number but an Australian mobile is returned unchanged. */
-export function formatPhoneNumber(e164Number) {
-  return e164Number.replace(/^\+61(4\d{2})(\d{3})(\d{3})$/, '0$1 $2 $3');
-}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
-import { formatPhoneNumber } from '../../utils/formatters';
 import { IconTile } from '../IconTile';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
@@ -18,7 +17,7 @@ export function ProfileHeader({ driver }) {
         <Text variant="title" role="heading" numberOfLines={2}>
           {driver.name}
         </Text>
-        <Text variant="secondary">{formatPhoneNumber(driver.phone)}</Text>
+        <Text variant="secondary">{driver.phone}</Text>
         <Pill tone="success" icon="checkmark" label={t('profile.approved')} style={styles.status} />
       </View>
     </Row>
