@@ -1,6 +1,16 @@
+from pathlib import Path
+
+from dev.file_storage import FakeFileStorage
+from dev.mail_sender import FakeMailSender
+from dev.settings import PROJECT_ROOT
 from landside.adapters import Adapters
 from landside.config import Settings
 
+DATA_DIRECTORY = PROJECT_ROOT / ".cache" / "data"
 
-def create_fake_adapters(settings: Settings) -> Adapters:
-    return Adapters()
+
+def create_fake_adapters(settings: Settings, data_directory: Path = DATA_DIRECTORY) -> Adapters:
+    return Adapters(
+        mail_sender=FakeMailSender(data_directory / "mail.jsonl"),
+        file_storage=FakeFileStorage(data_directory / "files"),
+    )

@@ -72,8 +72,8 @@ def delete_all_data(context):
 
 
 @pytest.fixture
-def context(settings, clock):
-    context = create_context(settings, create_fake_adapters(settings))
+def context(settings, clock, tmp_path):
+    context = create_context(settings, create_fake_adapters(settings, tmp_path))
     delete_all_data(context)
     yield context
     context.close()

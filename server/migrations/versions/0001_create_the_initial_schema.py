@@ -91,6 +91,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_incidents_expires_at"), "incidents", ["expires_at"], unique=False)
     op.create_table(
+        "outbox_mail",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("ciphertext", sa.LargeBinary(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_mail")),
+    )
+    op.create_index(
+        op.f("ix_outbox_mail_next_attempt_at"), "outbox_mail", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("email_digest", sa.Text(), nullable=False),
+        sa.Column("code_digest", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_digest", name=op.f("pk_password_resets")),
+    )
+    op.create_index(
+        op.f("ix_password_resets_expires_at"), "password_resets", ["expires_at"], unique=False
+    )
+    op.create_table(
         "payout_batches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -133,6 +156,61 @@ def upgrade() -> None:
         op.f("ix_audit_records_subject_id"), "audit_records", ["subject_id"], unique=False
     )
     op.create_table(
+        "driver_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "licence",
+                "registration",
+                "insurance",
+                name="documentkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                name="documentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deletion_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["drivers.id"], name=op.f("fk_driver_documents_driver_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_driver_documents")),
+    )
+    op.create_index(
+        op.f("ix_driver_documents_deletion_due_at"),
+        "driver_documents",
+        ["deletion_due_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_driver_documents_uploaded_at_id"),
+        "driver_documents",
+        ["uploaded_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_driver_documents_current",
+        "driver_documents",
+        ["driver_id", "kind"],
+        unique=True,
+        postgresql_where=sa.text("deletion_due_at IS NULL"),
+    )
+    op.create_table(
         "driver_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("driver_id", sa.Uuid(), nullable=False),
@@ -156,6 +234,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("next_delivery_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("emailed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["driver_id"], ["drivers.id"], name=op.f("fk_driver_events_driver_id")
         ),
@@ -738,4 +817,26 @@ def upgrade() -> None:
         ["created_at", "id"],
         unique=False,
         postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
+        "recordings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("uploaded", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["drivers.id"], name=op.f("fk_recordings_driver_id")
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_recordings_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recordings")),
+    )
+    op.create_index(op.f("ix_recordings_created_at"), "recordings", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_recordings_order_id_started_at_id"),
+        "recordings",
+        ["order_id", "started_at", "id"],
+        unique=False,
     )

@@ -2,8 +2,11 @@
 
 from fastapi import FastAPI
 
+from landside import health
 from landside.airports import endpoints as airports
 from landside.auth import endpoints as auth
+from landside.documents import endpoints as documents
+from landside.documents import operator_endpoints as operator_documents
 from landside.drivers import endpoints as drivers
 from landside.drivers import operator_endpoints as operator_drivers
 from landside.earnings import endpoints as earnings
@@ -11,6 +14,8 @@ from landside.error_handlers import add_error_handlers
 from landside.errors import InvalidFieldsError, ServiceUnavailableError, describe_errors
 from landside.middleware import RequestMetadataMiddleware
 from landside.operators import endpoints as operators
+from landside.password_resets import endpoints as password_resets
+from landside.recordings import endpoints as recordings
 from landside.routing import endpoints as routing
 from landside.routing import operator_endpoints as operator_routing
 
@@ -21,12 +26,18 @@ ROUTERS = [
     airports.operator_router,
     auth.driver_router,
     auth.public_router,
+    documents.driver_router,
     drivers.driver_router,
     earnings.driver_router,
     earnings.operator_router,
+    health.public_router,
+    operator_documents.operator_router,
     operator_drivers.operator_router,
-    operators.operator_router,
     operator_routing.operator_router,
+    operators.operator_router,
+    password_resets.public_router,
+    recordings.driver_router,
+    recordings.operator_router,
     routing.driver_router,
 ]
 

@@ -4,6 +4,7 @@ import json
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
+from typing import Annotated
 from uuid import UUID
 
 import typer
@@ -12,10 +13,15 @@ from sqlalchemy.orm import Session
 
 from landside.api import create_http_api
 from landside.clock import get_current_time
-from landside.config import DatabaseSettings
+from landside.config import DatabaseSettings, load_settings
 from landside.database import create_database_engine
+from landside.main import create_app
 from landside.operators.api_keys import generate_key, store_api_key
 from landside.operators.models import ApiKey, ApiKeyRole
+from landside.periodic import DEFAULT_QUEUE
+from landside.production import ProductionSettings, create_production_context
+from landside.routing.tasks import TRAFFIC_QUEUE
+from landside.serving import serve_api, serve_beat, serve_worker
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 api_key_cli = typer.Typer(no_args_is_help=True, help="Manage operator and flight feed API keys.")
@@ -24,9 +30,41 @@ cli.add_typer(api_key_cli, name="api-key")
 cli.add_typer(openapi_cli, name="openapi")
 
 
+@cli.command("api")
+def run_api(
+    host: str = "127.0.0.1", port: Annotated[int, typer.Option(min=1, max=65535)] = 8000
+) -> None:
+    """Serve HTTP and Socket.IO in one process. Start more of them to add replicas."""
+    settings = load_settings(ProductionSettings)
+    app = create_app(create_production_context(settings))
+    trusted_proxies = [str(network) for network in settings.trusted_proxies]
+    serve_api(app, host=host, port=port, trusted_proxies=trusted_proxies)
+
+
+@cli.command("worker")
+def run_worker() -> None:
+    """Run the periodic tasks: dispatch, event delivery, mail, payouts and retention."""
+    serve_worker(create_production_context(load_settings(ProductionSettings)), [DEFAULT_QUEUE])
+
+
+@cli.command("traffic-worker")
+def run_traffic_worker() -> None:
+    """Write live speeds to Valhalla's traffic extract. Run it on Valhalla's host."""
+    settings = load_settings(ProductionSettings)
+    if settings.traffic_extract_path is None or not settings.traffic_extract_path.is_file():
+        raise SystemExit("TRAFFIC_EXTRACT_PATH: must be the path of Valhalla's traffic extract")
+    serve_worker(create_production_context(settings), [TRAFFIC_QUEUE])
+
+
+@cli.command("beat")
+def run_beat() -> None:
+    """Queue the periodic tasks for the workers."""
+    serve_beat(create_production_context(load_settings(ProductionSettings)))
+
+
 @contextmanager
 def begin_transaction() -> Iterator[Session]:
-    engine = create_database_engine(DatabaseSettings())
+    engine = create_database_engine(load_settings(DatabaseSettings))
     try:
         with Session(engine) as session, session.begin():
             yield session

@@ -23,4 +23,5 @@ def configure_logging(renderer: Processor, level: int = logging.INFO) -> None:
     )
     # Libraries log URLs, which hold coordinates, and every periodic task below WARNING.
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    logging.captureWarnings(True)
     logging.getLogger("landside").setLevel(level)

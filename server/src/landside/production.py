@@ -1,20 +1,33 @@
-"""Production entry points: `landside.production:create_api` and `landside worker`."""
+"""The production settings and adapters, which `landside api`, `worker` and `beat` run with."""
+
+from typing import Annotated
 
 import structlog
-from starlette.types import ASGIApp
+from pydantic import BeforeValidator, IPvAnyNetwork
+from pydantic_settings import NoDecode
 
 from landside.adapters import Adapters
 from landside.config import Settings
 from landside.context import AppContext, create_context
 from landside.logs import configure_logging
-from landside.main import create_app
+from landside.mail.smtp import SmtpMailSender, SmtpSettings
+from landside.storage.s3 import S3FileStorage, S3Settings
 
 
-def create_production_context() -> AppContext:
+def split_list(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+class ProductionSettings(SmtpSettings, S3Settings, Settings):
+    trusted_proxies: Annotated[
+        tuple[IPvAnyNetwork, ...], NoDecode, BeforeValidator(split_list)
+    ] = ()
+
+
+def create_production_context(settings: ProductionSettings) -> AppContext:
     configure_logging(structlog.processors.JSONRenderer())
-    settings = Settings()
-    return create_context(settings, Adapters())
-
-
-def create_api() -> ASGIApp:
-    return create_app(create_production_context())
+    adapters = Adapters(
+        mail_sender=SmtpMailSender(settings),
+        file_storage=S3FileStorage(settings),
+    )
+    return create_context(settings, adapters)

@@ -2,10 +2,20 @@ from celery import Celery
 from sqlalchemy import func, select
 
 from landside.context import AppContext
+from landside.documents import tasks as documents
+from landside.events import emails as event_emails
+from landside.mail import tasks as mail
+from landside.password_resets import tasks as password_resets
 from landside.periodic import DEFAULT_QUEUE, PeriodicTask
+from landside.recordings import tasks as recordings
 from landside.routing import tasks as routing
 
 PERIODIC_TASKS: list[PeriodicTask] = [
+    *documents.PERIODIC_TASKS,
+    *event_emails.PERIODIC_TASKS,
+    *mail.PERIODIC_TASKS,
+    *password_resets.PERIODIC_TASKS,
+    *recordings.PERIODIC_TASKS,
     *routing.PERIODIC_TASKS,
 ]
 

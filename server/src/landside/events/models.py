@@ -46,3 +46,4 @@ class DriverEvent(Base):
     expires_at: Mapped[datetime]
     # NULL once the event is acknowledged, withdrawn or expired.
     next_delivery_at: Mapped[datetime | None]
+    emailed_at: Mapped[datetime | None]
