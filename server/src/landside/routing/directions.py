@@ -1,13 +1,10 @@
 from collections.abc import Iterable, Iterator, Sequence
-from itertools import accumulate, groupby, pairwise
+from itertools import groupby
 from typing import TypeVar
 
-import polyline
-
-from landside.geometry import Point, calculate_distance_km
+from landside.geometry import Point
 from landside.routing.congestion import classify_congestion
 from landside.routing.engine import (
-    POLYLINE_PRECISION,
     JsonObject,
     RoutingEngine,
     Waypoint,
@@ -15,6 +12,7 @@ from landside.routing.engine import (
 )
 from landside.routing.maneuvers import build_maneuvers
 from landside.routing.schemas import CongestionRange, Directions, RouteRange
+from landside.routing.shape import RouteShape
 
 ValueT = TypeVar("ValueT")
 
@@ -30,13 +28,6 @@ def build_route_request(waypoints: list[Waypoint]) -> JsonObject:
         "voice_instructions": True,
         "filters": {"action": "include", "attributes": ["shape_attributes.congestion"]},
     }
-
-
-def calculate_point_offsets(geometry: str) -> list[float]:
-    """Return the metres to each point. Valhalla's own distances are 0.1% longer than the app's."""
-    points = [Point(lat, lng) for lat, lng in polyline.decode(geometry, POLYLINE_PRECISION)]
-    lengths_km = (calculate_distance_km(start, end) for start, end in pairwise(points))
-    return [round(offset_km * 1000, 1) for offset_km in accumulate(lengths_km, initial=0.0)]
 
 
 def group_ranges(
@@ -74,16 +65,16 @@ def fetch_directions(
 ) -> Directions:
     route = engine.post("/route", build_route_request(waypoints))["routes"][0]
     (leg,) = route["legs"]
-    point_offsets = calculate_point_offsets(route["geometry"])
+    shape = RouteShape(route["geometry"])
     intersections = [item for step in leg["steps"] for item in step["intersections"]]
     congestion_values = leg["annotation"].get("congestion", [])
     return Directions(
         geometry=route["geometry"],
-        distance_meters=point_offsets[-1],
+        distance_meters=shape.offsets[-1],
         duration_seconds=route["duration"],
         has_toll=any("toll" in item.get("classes", ()) for item in intersections),
         has_live_traffic=any(congestion_values),
-        maneuvers=build_maneuvers(leg["steps"], point_offsets, hook_turn_points),
-        tunnels=list_tunnels(intersections, point_offsets),
-        congestion=list_congestion(congestion_values, point_offsets),
+        maneuvers=build_maneuvers(leg["steps"], shape, hook_turn_points),
+        tunnels=list_tunnels(intersections, shape.offsets),
+        congestion=list_congestion(congestion_values, shape.offsets),
     )

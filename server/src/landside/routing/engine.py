@@ -12,7 +12,6 @@ from landside.routing.circuit_breaker import CircuitBreaker
 from landside.routing.errors import RoutingUnavailableError, UnroutableError
 
 DEFAULT_TIMEOUT_SECONDS = 4.0
-POLYLINE_PRECISION = 6
 MAX_SNAP_DISTANCE_METERS = 2000
 # Wide enough to reach the other carriageway when GPS error puts a position on the wrong one.
 HEADING_SEARCH_RADIUS_METERS = 30

@@ -10,19 +10,26 @@ FOLLOWING_MANEUVER_SEPARATOR = ". Then"
 REPLACEMENTS = [
     (re.compile(pattern), replacement)
     for pattern, replacement in [
-        (r"meter(s?)\b", r"metre\1"),
+        (r"\b(kilo)?meter(s?)\b", r"\1metre\2"),
         (r"\btoward\b", "towards"),
         # Drivers use a street's name and not its metropolitan route number: "Swan Street/20".
-        (r"(/|, )\d{1,3}(?=[./,]| towards)", ""),
+        (r"(?<=[a-z])(/|, )\d{1,3}(?=[./,]| towards| onto| for)", ""),
+        (r"\b(onto|on|take|towards) \d{1,3}(/|, )", r"\1 "),
         (r" Continue on \d{1,3}\.", ""),
         (r"^Continue on \d{1,3} for", "Continue for"),
+        (r"\b(onto|on|take|towards) (\d{1,3})(?=\.| towards)", r"\1 Route \2"),
+        (r"\bthe (\d{1,3})(?= ramp| exit|[/,])", r"the Route \1"),
     ]
 ]
 
 
-def localize_instruction(text: str) -> str:
+def localize_instruction(text: str, road_name: str, route_numbers: str) -> str:
+    """`road_name` and `route_numbers` ("20; M1") describe the road that the maneuver enters."""
     for pattern, replacement in REPLACEMENTS:
         text = pattern.sub(replacement, text)
+    if road_name:
+        for route_number in route_numbers.split("; "):
+            text = text.replace(f"onto Route {route_number}.", f"onto {road_name}.")
     return text
 
 

@@ -6,40 +6,63 @@ from landside.geometry import Point, calculate_distance_km
 from landside.routing.engine import JsonObject
 from landside.routing.instructions import announce_hook_turns, localize_instruction
 from landside.routing.schemas import Lane, Maneuver, ManeuverType, TurnDirection, VoicePrompt
+from landside.routing.shape import RouteShape
 
 # From the centre of a city intersection to the turn, which on a divided road is off centre.
 HOOK_TURN_RADIUS_KM = 0.035
+# Long enough that the curve at the mouth of an arm barely affects the arm's heading.
+ROUNDABOUT_ARM_METERS = 60
 
 DIRECTIONS_BY_NAME = {direction.replace("_", " "): direction for direction in TurnDirection}
-MANEUVER_TYPES_BY_NAME = {member.replace("_", " "): member for member in ManeuverType} | {
+MANEUVER_TYPES_BY_NAME = {
+    "depart": ManeuverType.DEPART,
+    "turn": ManeuverType.TURN,
     "end of road": ManeuverType.TURN,
+    "merge": ManeuverType.MERGE,
+    "on ramp": ManeuverType.ON_RAMP,
+    "off ramp": ManeuverType.OFF_RAMP,
+    "fork": ManeuverType.FORK,
+    "roundabout": ManeuverType.ROUNDABOUT,
     "rotary": ManeuverType.ROUNDABOUT,
+    "exit roundabout": ManeuverType.EXIT_ROUNDABOUT,
     "exit rotary": ManeuverType.EXIT_ROUNDABOUT,
+    "arrive": ManeuverType.ARRIVE,
 }
 
 
 def get_maneuver_type(step: JsonObject) -> ManeuverType:
-    return MANEUVER_TYPES_BY_NAME.get(step["maneuver"]["type"], ManeuverType.CONTINUE)
+    maneuver = step["maneuver"]
+    # "Continue" and "new name" also cover turns that stay on one road, U-turns included.
+    is_straight = maneuver.get("modifier") in (None, "straight")
+    default_type = ManeuverType.CONTINUE if is_straight else ManeuverType.TURN
+    return MANEUVER_TYPES_BY_NAME.get(maneuver["type"], default_type)
 
 
-def get_modifier(steps: list[JsonObject], index: int) -> TurnDirection | None:
-    maneuver = steps[index]["maneuver"]
-    if get_maneuver_type(steps[index]) != ManeuverType.ROUNDABOUT:
-        return DIRECTIONS_BY_NAME.get(maneuver.get("modifier"))
-    # Valhalla's modifier is the turn into the roundabout, which is always to the left.
-    turn_degrees = steps[index + 1]["maneuver"]["bearing_after"] - maneuver["bearing_before"]
+def measure_roundabout_direction(
+    shape: RouteShape, entry_meters: float, exit_meters: float
+) -> TurnDirection:
+    """Valhalla's own modifier is the turn into the roundabout, which is always to the left."""
+    entry_heading = shape.measure_heading(entry_meters - ROUNDABOUT_ARM_METERS, entry_meters)
+    exit_heading = shape.measure_heading(exit_meters, exit_meters + ROUNDABOUT_ARM_METERS)
     directions = list(TurnDirection)
-    return directions[round(turn_degrees / 360 * len(directions)) % len(directions)]
+    index = round((exit_heading - entry_heading) / 360 * len(directions))
+    return directions[index % len(directions)]
 
 
 def is_hook_turn(step: JsonObject, hook_turn_points: Sequence[Point]) -> bool:
-    is_right_turn = step["maneuver"].get("modifier") in ("right", "sharp right")
-    is_at_intersection = get_maneuver_type(step) in (ManeuverType.TURN, ManeuverType.CONTINUE)
+    is_right = step["maneuver"].get("modifier") in ("right", "sharp right")
+    if not is_right or get_maneuver_type(step) != ManeuverType.TURN:
+        return False
     lng, lat = step["maneuver"]["location"]
-    return (is_right_turn and is_at_intersection) and any(
-        calculate_distance_km(Point(lat, lng), point) <= HOOK_TURN_RADIUS_KM
-        for point in hook_turn_points
-    )
+    distances_km = (calculate_distance_km(Point(lat, lng), point) for point in hook_turn_points)
+    return any(distance_km <= HOOK_TURN_RADIUS_KM for distance_km in distances_km)
+
+
+def get_road_name(step: JsonObject) -> str | None:
+    # A sign has the form "M1: West Gate Freeway, City".
+    sign_text = step.get("destinations", "").rpartition(": ")[2]
+    name: str = step["name"] or sign_text or step.get("ref", "")
+    return f"Route {name}" if name.isdigit() else name or None
 
 
 def build_lane(lane: JsonObject) -> Lane:
@@ -66,31 +89,32 @@ def list_announcements(steps: list[JsonObject], index: int) -> list[tuple[float,
 
 
 def build_maneuvers(
-    steps: list[JsonObject], point_offsets: list[float], hook_turn_points: Sequence[Point]
+    steps: list[JsonObject], shape: RouteShape, hook_turn_points: Sequence[Point]
 ) -> list[Maneuver]:
-    """`point_offsets` holds the distance in metres along the route to each point of its shape."""
     hook_turn_indexes = {
         index for index, step in enumerate(steps) if is_hook_turn(step, hook_turn_points)
     }
-    offsets = [point_offsets[step["intersections"][0]["geometry_index"]] for step in steps]
+    offsets = [shape.offsets[step["intersections"][0]["geometry_index"]] for step in steps]
 
     def format_text(text: str, index: int) -> str:
         return announce_hook_turns(
-            localize_instruction(text),
+            localize_instruction(text, steps[index]["name"], steps[index].get("ref", "")),
             is_hook_turn=index in hook_turn_indexes,
             is_before_hook_turn=index + 1 in hook_turn_indexes,
         )
 
     def build_maneuver(index: int, step: JsonObject) -> Maneuver:
         maneuver_type = get_maneuver_type(step)
-        road_name = step["name"] or step.get("destinations") or step.get("ref")
+        modifier = DIRECTIONS_BY_NAME.get(step["maneuver"].get("modifier", ""))
+        if maneuver_type == ManeuverType.ROUNDABOUT:
+            modifier = measure_roundabout_direction(shape, offsets[index], offsets[index + 1])
         # The mapped lanes of a right turn would contradict a hook turn.
         lanes = [] if index in hook_turn_indexes else step["intersections"][0].get("lanes", [])
         approach_meters = offsets[index] - offsets[max(index - 1, 0)]
         return Maneuver(
             type=maneuver_type,
-            modifier=get_modifier(steps, index),
-            road_name=None if maneuver_type == ManeuverType.ARRIVE else road_name,
+            modifier=modifier,
+            road_name=None if maneuver_type == ManeuverType.ARRIVE else get_road_name(step),
             instruction=format_text(step["maneuver"]["instruction"], index),
             roundabout_exit=step["maneuver"].get("exit"),
             is_hook_turn=index in hook_turn_indexes,
