@@ -484,13 +484,13 @@ def upgrade() -> None:
         ),
         sa.Column("hold_released_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("has_conflict", sa.Boolean(), nullable=False),
-        sa.Column("en_route_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "cancellation_reason",
             sa.Enum("operator", "no_show", name="cancellationreason", native_enum=False, length=40),
             nullable=True,
         ),
+        sa.Column("en_route_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("on_board_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
@@ -511,13 +511,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('assigned', 'en_route', 'arrived', 'on_board')"),
     )
     op.create_index(op.f("ix_orders_flight_id"), "orders", ["flight_id"], unique=False)
-    op.create_index(
-        "ix_orders_open_immediate",
-        "orders",
-        ["scheduled_pickup_at"],
-        unique=False,
-        postgresql_where=sa.text("status = 'open' AND type = 'immediate'"),
-    )
     op.create_index(
         op.f("ix_orders_scheduled_pickup_at_id"),
         "orders",
@@ -543,6 +536,13 @@ def upgrade() -> None:
         ["airport_code", "scheduled_pickup_at", "id"],
         unique=False,
         postgresql_where=sa.text("status IN ('open', 'offered')"),
+    )
+    op.create_index(
+        "ix_orders_unassigned_immediate",
+        "orders",
+        ["scheduled_pickup_at"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('open', 'offered') AND type = 'immediate'"),
     )
     op.create_index(
         "uq_orders_in_progress",
@@ -633,8 +633,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("en_route_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("interrupted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("en_route_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("on_board_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),

@@ -11,11 +11,11 @@ import typer
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from landside.api import create_http_api
 from landside.clock import get_current_time
 from landside.config import DatabaseSettings, load_settings
 from landside.database import create_database_engine
 from landside.main import create_app
+from landside.openapi import build_openapi_document
 from landside.operators.api_keys import generate_key, store_api_key
 from landside.operators.models import ApiKey, ApiKeyRole
 from landside.periodic import DEFAULT_QUEUE
@@ -101,7 +101,7 @@ def revoke_api_key(api_key_id: UUID) -> None:
 
 
 def render_openapi_document() -> str:
-    return json.dumps(create_http_api().openapi(), indent=2, sort_keys=True) + "\n"
+    return json.dumps(build_openapi_document(), indent=2, sort_keys=True) + "\n"
 
 
 @openapi_cli.command("write")

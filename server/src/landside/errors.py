@@ -57,6 +57,7 @@ class InvalidFieldsError(ApiError):
     def __init__(self, field_errors: list[FieldError]) -> None:
         message = "; ".join(f"{error.field}: {error.message}" for error in field_errors)
         super().__init__(message, fields=field_errors)
+        self.field_errors = field_errors
 
 
 class InvalidFieldError(InvalidFieldsError):

@@ -1,14 +1,17 @@
 import asyncio
 
+import socketio
 from starlette.types import ASGIApp
 
 from landside.api import create_http_api
 from landside.auth.passwords import MAX_CONCURRENT_HASHES
 from landside.context import AppContext
+from landside.sockets.server import SocketServer
 
 
 def create_app(context: AppContext) -> ASGIApp:
     api = create_http_api()
     api.state.context = context
     api.state.hashing_semaphore = asyncio.Semaphore(MAX_CONCURRENT_HASHES)
-    return api
+    sockets = SocketServer(context)
+    return socketio.ASGIApp(sockets.server, api, on_startup=sockets.start, on_shutdown=sockets.stop)

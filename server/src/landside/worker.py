@@ -2,20 +2,30 @@ from celery import Celery
 from sqlalchemy import func, select
 
 from landside.context import AppContext
+from landside.dispatch import tasks as dispatch
 from landside.documents import tasks as documents
 from landside.events import emails as event_emails
+from landside.events import tasks as events
+from landside.locations import tasks as locations
 from landside.mail import tasks as mail
+from landside.orders import tasks as orders
 from landside.password_resets import tasks as password_resets
 from landside.periodic import DEFAULT_QUEUE, PeriodicTask
 from landside.recordings import tasks as recordings
+from landside.reservations import tasks as reservations
 from landside.routing import tasks as routing
 
 PERIODIC_TASKS: list[PeriodicTask] = [
+    *dispatch.PERIODIC_TASKS,
     *documents.PERIODIC_TASKS,
     *event_emails.PERIODIC_TASKS,
+    *events.PERIODIC_TASKS,
+    *locations.PERIODIC_TASKS,
     *mail.PERIODIC_TASKS,
+    *orders.PERIODIC_TASKS,
     *password_resets.PERIODIC_TASKS,
     *recordings.PERIODIC_TASKS,
+    *reservations.PERIODIC_TASKS,
     *routing.PERIODIC_TASKS,
 ]
 

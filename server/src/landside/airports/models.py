@@ -29,7 +29,7 @@ class Airport(Base):
     name: Mapped[str]
     time_zone: Mapped[str]
     terminals: Mapped[list[Terminal]] = relationship(
-        cascade="all, delete-orphan", order_by=Terminal.code
+        cascade="all, delete-orphan", order_by=Terminal.code, lazy="selectin"
     )
 
     @property

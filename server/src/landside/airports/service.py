@@ -1,5 +1,5 @@
 from sqlalchemy import select
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session
 
 from landside.airports.models import Airport, Terminal
 from landside.airports.schemas import AirportRequest
@@ -16,7 +16,7 @@ def get_airport(session: Session, code: str, *, field: str = "airportCode") -> A
 
 
 def list_airports(session: Session) -> list[Airport]:
-    statement = select(Airport).options(selectinload(Airport.terminals)).order_by(Airport.code)
+    statement = select(Airport).order_by(Airport.code)
     return list(session.scalars(statement))
 
 

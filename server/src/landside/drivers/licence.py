@@ -1,5 +1,6 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum, auto
+from zoneinfo import ZoneInfo
 
 from landside.clock import get_current_time
 from landside.drivers.models import Driver
@@ -21,9 +22,13 @@ class LicenceExpiredError(ApiError):
     code = "licence_expired"
 
 
+def count_days_left(expiry: date, zone: ZoneInfo, at: datetime) -> int:
+    """Return 0 on the expiry date, through which a licence is valid."""
+    return (expiry - at.astimezone(zone).date()).days
+
+
 def count_licence_days_left(driver: Driver, at: datetime) -> int:
-    """Return 0 on the expiry date, through which the licence is valid."""
-    return (driver.licence_expiry - at.astimezone(driver.zone).date()).days
+    return count_days_left(driver.licence_expiry, driver.zone, at)
 
 
 def get_licence_status(driver: Driver) -> LicenceStatus:

@@ -14,16 +14,17 @@ EVENT_RETENTION = timedelta(days=30)
 MIN_REDELIVERY_DELAY = timedelta(seconds=3)
 
 
-def record_event(
+def record_session_event(
     session: Session,
     driver_id: UUID,
+    driver_session_id: UUID | None,
     name: EventName,
     payload: EventPayload,
     *,
     is_listed: bool = False,
     expires_at: datetime | None = None,
 ) -> None:
-    """Store the event in this transaction, and publish it once the transaction commits."""
+    """Store the event in this transaction, and publish it to the session after the commit."""
     now = get_current_time()
     event = DriverEvent(
         id=payload.event_id,
@@ -35,14 +36,35 @@ def record_event(
         expires_at=expires_at or now + EVENT_RETENTION,
         next_delivery_at=now + MIN_REDELIVERY_DELAY,
     )
+    session.add(event)
+    if driver_session_id:
+        queue_event(session, SocketEvent(driver_session_id, name, event.payload))
+
+
+def record_event(
+    session: Session,
+    driver_id: UUID,
+    name: EventName,
+    payload: EventPayload,
+    *,
+    is_listed: bool = False,
+    expires_at: datetime | None = None,
+) -> None:
+    """Record an event for the driver's active session, or for their next sign-in."""
     driver_session_id = session.scalar(
         select(DriverSession.id).where(
             DriverSession.driver_id == driver_id, DriverSession.ended_at.is_(None)
         )
     )
-    session.add(event)
-    if driver_session_id:
-        queue_event(session, SocketEvent(driver_session_id, name, event.payload))
+    record_session_event(
+        session,
+        driver_id,
+        driver_session_id,
+        name,
+        payload,
+        is_listed=is_listed,
+        expires_at=expires_at,
+    )
 
 
 def stop_delivery(session: Session, driver_id: UUID, event_ids: list[UUID]) -> None:

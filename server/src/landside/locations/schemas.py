@@ -6,13 +6,16 @@ from landside.schemas import ApiModel, RequestModel
 
 MAX_LOCATION_BATCH_SIZE = 200
 
+# Redis cannot index a latitude beyond 85 degrees.
+DeviceLatitude = Annotated[float, Field(ge=-85, le=85)]
+DeviceLongitude = Annotated[float, Field(ge=-180, le=180)]
+
 
 class LocationReport(ApiModel):
     """One GPS fix. Phones report an unknown heading or speed as a negative number."""
 
-    # Redis cannot index a latitude beyond 85 degrees.
-    lat: Annotated[float, Field(ge=-85, le=85)]
-    lng: Annotated[float, Field(ge=-180, le=180)]
+    lat: DeviceLatitude
+    lng: DeviceLongitude
     at: AwareDatetime
     heading: Annotated[float | None, Field(allow_inf_nan=False)] = None
     speed_mps: Annotated[float | None, Field(allow_inf_nan=False)] = None

@@ -18,7 +18,9 @@ from landside.orders.enums import (
     OrderType,
 )
 
+# A query uses a partial index only if it repeats the index's condition as a literal.
 IS_UNASSIGNED = text("status IN ('open', 'offered')")
+IS_UNASSIGNED_IMMEDIATE = text("status IN ('open', 'offered') AND type = 'immediate'")
 IS_IN_PROGRESS = text("status IN ('en_route', 'arrived', 'on_board')")
 IS_ACTIVE = text("status IN ('assigned', 'en_route', 'arrived', 'on_board')")
 
@@ -36,8 +38,9 @@ class Stop:
 
 
 class StageTimes:
-    """When each stage after `en_route` occurred, on the server's clock."""
+    """When each stage occurred, on the server's clock."""
 
+    en_route_at: Mapped[datetime | None]
     arrived_at: Mapped[datetime | None]
     on_board_at: Mapped[datetime | None]
     completed_at: Mapped[datetime | None]
@@ -59,9 +62,9 @@ class Order(StageTimes, Base):
             postgresql_where=IS_UNASSIGNED,
         ),
         Index(
-            "ix_orders_open_immediate",
+            "ix_orders_unassigned_immediate",
             "scheduled_pickup_at",
-            postgresql_where=text("status = 'open' AND type = 'immediate'"),
+            postgresql_where=IS_UNASSIGNED_IMMEDIATE,
         ),
     )
 
@@ -117,7 +120,6 @@ class Order(StageTimes, Base):
     hold_reason: Mapped[HoldReason | None]
     hold_released_at: Mapped[datetime | None]
     has_conflict: Mapped[bool] = mapped_column(default=False)
-    en_route_at: Mapped[datetime | None]
     cancelled_at: Mapped[datetime | None]
     cancellation_reason: Mapped[CancellationReason | None]
 
@@ -135,5 +137,4 @@ class InterruptedTrip(StageTimes, Base):
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
     driver_id: Mapped[UUID] = mapped_column(ForeignKey("drivers.id"))
     reason: Mapped[InterruptionReason]
-    en_route_at: Mapped[datetime]
     interrupted_at: Mapped[CreationTime]

@@ -7,12 +7,10 @@ from landside.dispatch.models import Offer, OfferResult
 from landside.drivers.queries import lock_driver
 from landside.errors import NotFoundError
 from landside.orders.enums import (
-    ACTIVE_STATUSES,
-    IN_PROGRESS_STATUSES,
     UNASSIGNED_STATUSES,
     OrderType,
 )
-from landside.orders.models import Order
+from landside.orders.models import IS_ACTIVE, IS_IN_PROGRESS, Order
 
 
 def build_not_found_error(order_id: UUID) -> NotFoundError:
@@ -66,16 +64,14 @@ def get_visible_order(session: Session, order_id: UUID, driver_id: UUID) -> Orde
 
 
 def find_trip_in_progress(session: Session, driver_id: UUID) -> Order | None:
-    return session.scalar(
-        select(Order).where(Order.driver_id == driver_id, Order.status.in_(IN_PROGRESS_STATUSES))
-    )
+    return session.scalar(select(Order).where(Order.driver_id == driver_id, IS_IN_PROGRESS))
 
 
 def list_active_orders(session: Session, driver_id: UUID) -> list[Order]:
     """Return the driver's reservations and trip in progress, by pick-up time."""
     statement = (
         select(Order)
-        .where(Order.driver_id == driver_id, Order.status.in_(ACTIVE_STATUSES))
+        .where(Order.driver_id == driver_id, IS_ACTIVE)
         .order_by(Order.scheduled_pickup_at, Order.id)
     )
     return list(session.scalars(statement))
