@@ -13,7 +13,7 @@ async function requestCode() {
 }
 
 async function savePassword(code) {
-  await typeText('Code', code);
+  await typeText('8-digit code', code);
   await typeText('New password', NEW_PASSWORD);
   await pressButton('Save password');
 }
@@ -47,7 +47,7 @@ test('returns to Sign-in with the email after the password is set', async () => 
 test('a wrong code is explained and the new password is kept', async () => {
   await requestCode();
 
-  await savePassword('000000');
+  await savePassword('00000000');
 
   expect(screen.getByText(/That code is wrong or has expired/)).toBeOnTheScreen();
   expect(screen.getByLabelText('New password')).toHaveDisplayValue(NEW_PASSWORD);

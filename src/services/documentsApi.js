@@ -5,16 +5,16 @@ import { apiClient } from './apiClient';
 // A 10 MB photo takes this long at about 0.7 Mbit/s.
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-/** @returns {Promise<Schemas['DocumentList']>} */
+/** @returns {Promise<Schemas['Page_DocumentResponse_']>} */
 export function fetchDocuments() {
   return apiClient.get('/me/documents');
 }
 
 /**
- * @param {Schemas['Document']['kind']} kind
+ * @param {Schemas['DocumentKind']} kind
  * @param {object} file The `file` of a photo from the camera adapter.
  * @param {(fraction: number) => void} onProgress
- * @returns {Promise<Schemas['Document']>}
+ * @returns {Promise<Schemas['DocumentResponse']>}
  */
 export function uploadDocument(kind, file, onProgress) {
   const body = new FormData();
