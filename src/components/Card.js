@@ -32,6 +32,7 @@ export function Card({ variant = 'default', isSelected, style, children, ...cont
 const styles = StyleSheet.create({
   card: {
     padding: spacing.lg,
+    backgroundColor: colors.surfaceRaised,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,

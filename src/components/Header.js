@@ -39,7 +39,7 @@ export function Header({ title, hasBackButton, action }) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: sizes.control + spacing.xs,
+    minHeight: sizes.header,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.gutter,
   },

@@ -10,16 +10,14 @@ export function ListRow({ icon, title, subtitle, value, trailing, onPress }) {
   const content = (
     <Row gap={spacing.md} style={styles.row}>
       {icon ? <Icon name={icon} size={22} color="primary" /> : null}
-      <View style={styles.text}>
-        <Text weight="medium">{title}</Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      <View style={styles.body}>
+        <View style={[styles.text, subtitle && styles.textWithSubtitle]}>
+          <Text weight="medium">{title}</Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </View>
+        {value ? <Text variant="secondary">{value}</Text> : null}
+        {trailing}
       </View>
-      {value ? (
-        <Text variant="secondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing ? <View style={styles.value}>{trailing}</View> : null}
       {onPress ? (
         <Icon name="chevron-forward" size={18} color="textSecondary" style={styles.chevron} />
       ) : null}
@@ -29,8 +27,18 @@ export function ListRow({ icon, title, subtitle, value, trailing, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget + spacing.xs, paddingHorizontal: spacing.lg },
-  text: { flex: 1, paddingVertical: spacing.sm },
-  value: { maxWidth: '48%' },
+  row: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
+  // On a narrow phone or with large fonts, the value wraps below the title.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+  textWithSubtitle: { flexBasis: '50%', paddingVertical: spacing.xs },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
 });

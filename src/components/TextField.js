@@ -1,10 +1,10 @@
-import { useContext, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { FocusedFieldContext } from '../context/FocusedFieldContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useScrollTarget } from '../hooks/useScrollTarget';
 import { colors, fonts, radii, sizes, spacing } from '../styles/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -28,20 +28,13 @@ export function TextField({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name, rules });
-  const fieldRef = useRef(null);
-  const setFocusedField = useContext(FocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const fieldRef = useScrollTarget(isFocused);
   const errorMessage = error && (error.message || t('common.fieldErrors.required'));
   useAnnouncement(errorMessage && `${label}. ${errorMessage}`);
 
-  function handleFocus() {
-    setIsFocused(true);
-    setFocusedField(fieldRef.current);
-  }
-
   function handleBlur() {
-    setFocusedField(null);
     setIsFocused(false);
     onBlur();
   }
@@ -56,7 +49,7 @@ export function TextField({
           accessibilityHint={errorMessage ?? hint}
           value={value}
           onChangeText={(text) => onChange(formatInput ? formatInput(text) : text)}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           secureTextEntry={isPassword && !isRevealed}
           autoCapitalize={isPassword ? 'none' : undefined}

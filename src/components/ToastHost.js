@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { colors, spacing } from '../styles/tokens';
+import { colors, sizes, spacing } from '../styles/tokens';
 import { Banner } from './Banner';
 
 const toastConfig = {
@@ -13,7 +13,8 @@ const toastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  // Below the header, so that a toast never covers the Back button.
+  return <Toast config={toastConfig} topOffset={insets.top + sizes.header} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { BrandHeader } from '../components/auth/BrandHeader';
 import { EmailField } from '../components/auth/EmailField';
@@ -12,6 +13,7 @@ import { Screen } from '../components/Screen';
 import { TextField } from '../components/TextField';
 import { useFormSubmit } from '../hooks/useFormSubmit';
 import { useSession, useSignIn } from '../hooks/useSession';
+import { spacing } from '../styles/tokens';
 import { getErrorMessage } from '../utils/errorMessages';
 
 /** After a password reset, `route.params.email` is the account to sign in to. */
@@ -30,16 +32,7 @@ export function SignInScreen({ navigation, route }) {
   return (
     <Screen
       background={<GlowBackground />}
-      footer={
-        <>
-          <FormFooter submission={submission} label={t('auth.signIn')} />
-          <Button
-            variant="text"
-            label={t('auth.resetLink')}
-            onPress={() => navigation.navigate('PasswordReset', { email: getValues('email') })}
-          />
-        </>
-      }
+      footer={<FormFooter submission={submission} label={t('auth.signIn')} />}
     >
       <BrandHeader />
       {endReason && isIdle ? (
@@ -61,6 +54,16 @@ export function SignInScreen({ navigation, route }) {
         enterKeyHint="go"
         onSubmitEditing={submission.submit}
       />
+      <Button
+        variant="text"
+        label={t('auth.resetLink')}
+        onPress={() => navigation.navigate('PasswordReset', { email: getValues('email') })}
+        style={styles.resetLink}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  resetLink: { marginTop: -spacing.xs, marginBottom: -spacing.xl },
+});

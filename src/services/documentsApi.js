@@ -20,8 +20,6 @@ export function uploadDocument(kind, file, onProgress) {
   const body = new FormData();
   body.append('file', file);
   return apiClient.put(`/me/documents/${kind}`, body, {
-    // Without it, axios sends a PUT from React Native as application/x-www-form-urlencoded.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });

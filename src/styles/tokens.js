@@ -45,7 +45,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 
 
 export const radii = { pill: 8, tile: 14, input: 16, card: 20, sheet: 30, full: 999 };
 
-export const sizes = { touchTarget: 48, control: 56, controlLarge: 64 };
+export const sizes = { touchTarget: 48, control: 56, controlLarge: 64, header: 60 };
 
 /** Android selects a custom font's weight by family name, so styles never set `fontWeight`. */
 export const fonts = {

@@ -48,7 +48,7 @@ export function DocumentCard({
       <Row isSpread style={styles.footer}>
         <Pill {...STATUS_PILLS[status]} label={t(`documents.statuses.${status}`)} />
         <Button
-          variant={isMissing || status === 'rejected' ? 'outline' : 'text'}
+          variant={isMissing || status === 'rejected' ? 'outline' : 'secondary'}
           size="small"
           label={actionLabel}
           accessibilityLabel={`${actionLabel}: ${title}`}

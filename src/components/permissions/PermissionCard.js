@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useScrollTarget } from '../../hooks/useScrollTarget';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { Card } from '../Card';
@@ -20,12 +21,14 @@ const ICONS = {
 
 export function PermissionCard({ name, state, isCurrent }) {
   const { t } = useTranslation();
+  const cardRef = useScrollTarget(isCurrent);
   const title = t(`permissions.${name}.title`);
   const subtitle = t(`permissions.${name}.${state === 'off' ? 'whenOff' : 'reason'}`);
   const stateLabel = t(`permissions.states.${state}`);
 
   return (
     <Card
+      ref={cardRef}
       accessible
       aria-label={`${title}. ${stateLabel}. ${subtitle}`}
       isSelected={isCurrent}
