@@ -19,7 +19,7 @@ async function renderProfile({ driver, state, permissions } = {}) {
       Object.assign(api.state.driver, driver);
     },
   });
-  await navigateTo('Tabs', { screen: 'Profile' });
+  await navigateTo('Profile');
   return environment;
 }
 
@@ -103,7 +103,10 @@ describe('Log out', () => {
   });
 
   test('asks for confirmation during a trip', async () => {
-    await renderProfile({ state: { orders: [buildOrder({ status: 'en_route' })] } });
+    const orders = [buildOrder({ status: 'en_route' })];
+    await renderApp({ arrange: ({ api }) => Object.assign(api.state, { orders }) });
+    await pressButton('Back to Home');
+    await navigateTo('Profile');
 
     await pressButton('Log out');
 

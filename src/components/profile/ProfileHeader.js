@@ -18,7 +18,14 @@ export function ProfileHeader({ driver }) {
           {driver.name}
         </Text>
         <Text variant="secondary">{driver.phone}</Text>
-        <Pill tone="success" icon="checkmark" label={t('profile.approved')} style={styles.status} />
+        {driver.status === 'approved' ? (
+          <Pill
+            tone="success"
+            icon="checkmark"
+            label={t('profile.approved')}
+            style={styles.status}
+          />
+        ) : null}
       </View>
     </Row>
   );
