@@ -46,6 +46,8 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     googleServicesFile: env.GOOGLE_SERVICE_INFO_PLIST,
     infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+    // Lets flight changes and leave-by reminders through the Driving focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
   },
   android: {

@@ -2,8 +2,10 @@ export { buildDocument } from '../dev/fakes/api/documents';
 export { buildDriver } from '../dev/fakes/api/driver';
 export { buildEarnings, buildLedgerEntry } from '../dev/fakes/api/earnings';
 export { FakeApiError } from '../dev/fakes/api/errors';
-export { buildOrder } from '../dev/fakes/api/orders';
-export { getCurrentRoute, navigateTo, renderApp, restartApp } from './renderApp';
+export { buildFlight, buildOrder } from '../dev/fakes/api/orders';
+export { addMinutes, buildOpenReservation, buildReservation } from '../dev/fakes/api/reservations';
+export { sendCancellation, sendFlightDelay, sendOrderChange } from './orderEvents';
+export { getCurrentRoute, navigateTo, renderApp, renderWithOrders, restartApp } from './renderApp';
 export {
   advanceTime,
   restartServices,

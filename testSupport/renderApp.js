@@ -35,3 +35,8 @@ export async function navigateTo(routeName, params) {
 export function getCurrentRoute() {
   return navigationRef.getCurrentRoute();
 }
+
+/** Renders the app against a fake API that holds `orders`. Takes the options of `renderApp`. */
+export function renderWithOrders(orders, options) {
+  return renderApp({ ...options, arrange: ({ api }) => Object.assign(api.state, { orders }) });
+}

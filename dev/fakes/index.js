@@ -1,5 +1,6 @@
 import { createFakeAppState } from './appState';
 import { createFakeAudioRecorder } from './audioRecorder';
+import { createFakeBackgroundTask } from './backgroundTask';
 import { createFakeCamera } from './camera';
 import { createFakeCrashReporter } from './crashReporter';
 import { createFakeHaptics } from './haptics';
@@ -9,6 +10,7 @@ import { createFakeMap } from './map';
 import { createFakeNetwork } from './network';
 import { createFakeOfferSound } from './offerSound';
 import { createFakePermissions } from './permissions';
+import { createFakePush } from './push';
 import { createFakeSecureStorage } from './secureStorage';
 import { createFakeSpeech } from './speech';
 
@@ -16,6 +18,7 @@ import { createFakeSpeech } from './speech';
 export function createFakes() {
   return {
     appState: createFakeAppState(),
+    backgroundTask: createFakeBackgroundTask(),
     audioRecorder: createFakeAudioRecorder(),
     camera: createFakeCamera(),
     crashReporter: createFakeCrashReporter(),
@@ -26,6 +29,7 @@ export function createFakes() {
     network: createFakeNetwork(),
     offerSound: createFakeOfferSound(),
     permissions: createFakePermissions(),
+    push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
     speech: createFakeSpeech(),
   };

@@ -2,6 +2,7 @@ import { io } from 'socket.io-client';
 
 import { appState } from './appState';
 import { audioRecorder } from './audioRecorder';
+import { backgroundTask } from './backgroundTask';
 import { camera } from './camera';
 import { crashReporter } from './crashReporter';
 import { haptics } from './haptics';
@@ -11,13 +12,15 @@ import { map } from './map';
 import { network } from './network';
 import { offerSound } from './offerSound';
 import { permissions } from './permissions';
+import { push } from './push';
 import { secureStorage } from './secureStorage';
 import { speech } from './speech';
 
 export const adapters = {
   appState,
-  camera,
   audioRecorder,
+  backgroundTask,
+  camera,
   crashReporter,
   createSocket: io,
   haptics,
@@ -27,6 +30,7 @@ export const adapters = {
   network,
   offerSound,
   permissions,
+  push,
   secureStorage,
   speech,
 };

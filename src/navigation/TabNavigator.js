@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
 import { useActiveTripNavigation } from '../hooks/useActiveTripNavigation';
+import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { colors, fonts, spacing } from '../styles/tokens';
 import { tabScreens } from './screens';
 
@@ -18,6 +19,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   useActiveTripNavigation();
+  useNotificationTaps();
 
   const getScreenOptions = ({ route: { name } }) => ({
     headerShown: false,

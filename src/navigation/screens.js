@@ -6,10 +6,13 @@ import { HomeScreen } from '../screens/HomeScreen';
 import { LicenceScreen } from '../screens/LicenceScreen';
 import { NameSignScreen } from '../screens/NameSignScreen';
 import { NewPasswordScreen } from '../screens/NewPasswordScreen';
+import { NotificationsScreen } from '../screens/NotificationsScreen';
+import { OrderDetailScreen } from '../screens/OrderDetailScreen';
 import { PasswordResetScreen } from '../screens/PasswordResetScreen';
 import { PermissionsScreen } from '../screens/PermissionsScreen';
 import { PersonalDetailsScreen } from '../screens/PersonalDetailsScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
+import { ReservationsScreen } from '../screens/ReservationsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { TripSummaryScreen } from '../screens/TripSummaryScreen';
 import { VehicleScreen } from '../screens/VehicleScreen';
@@ -28,6 +31,7 @@ export const onboardingScreens = {
 
 export const tabScreens = {
   Home: HomeScreen,
+  Reservations: ReservationsScreen,
   Profile: ProfileScreen,
 };
 
@@ -39,6 +43,8 @@ export const stackScreens = {
   Documents: DocumentsScreen,
   DocumentPhoto: DocumentPhotoScreen,
   DispatchReadiness: DispatchReadinessScreen,
+  OrderDetail: OrderDetailScreen,
+  Notifications: NotificationsScreen,
   ActiveTrip: ActiveTripScreen,
   NameSign: NameSignScreen,
   TripSummary: TripSummaryScreen,

@@ -3,5 +3,8 @@ export const queryKeys = {
   driver: ['driver'],
   driverState: ['driverState'],
   earnings: ['earnings'],
+  notifications: ['notifications'],
+  openReservations: ['openReservations'],
   order: (orderId) => ['order', orderId],
+  schedule: ['schedule'],
 };

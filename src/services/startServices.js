@@ -2,15 +2,20 @@ import { combineSubscriptions } from '../utils/createEmitter';
 import { startActiveOrder } from './activeOrder';
 import { registerAdapters } from './adapterRegistry';
 import { startBackgroundLocation } from './backgroundLocation';
+import { startBackgroundPolling } from './backgroundPolling';
 import { startDriverEvents } from './driverEvents';
 import { startCacheSync } from './driverState';
 import { startEarningsSync } from './earningsSync';
+import { startEventNotifications } from './eventNotifications';
 import { startForegroundLocation } from './foregroundLocation';
 import { startGuidance } from './guidance';
 import { startLocationReporting } from './locationReporting';
+import { startNotificationHistory } from './notificationHistory';
 import { startOnlineStatus } from './onlineStatus';
 import { startPermissions } from './permissions';
 import { startRecording } from './recording';
+import { startReminders } from './reminders';
+import { startSchedule } from './schedule';
 import { startSession } from './session';
 import { startSocket } from './socket';
 import { startStageQueue } from './stageQueue';
@@ -27,6 +32,11 @@ const START_FUNCTIONS = [
   startActiveOrder,
   startGuidance,
   startRecording,
+  startSchedule,
+  startEventNotifications,
+  startNotificationHistory,
+  startReminders,
+  startBackgroundPolling,
   startOnlineStatus,
   startLocationReporting,
   startForegroundLocation,

@@ -1,5 +1,7 @@
 import { i18n } from '../locales/i18n';
-import { formatDate, formatTime } from './formatters';
+import { formatDate, formatDay, formatDistance, formatDuration, formatTime } from './formatters';
+
+const METERS_PER_KM = 1000;
 
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(parts) {
@@ -26,13 +28,39 @@ export function formatStopAddress({ address, suburb }) {
   return address.endsWith(suburb) ? address : `${address}, ${suburb}`;
 }
 
+/** "25.1 km". */
+export function formatTripDistance({ distanceKm }) {
+  return formatDistance(distanceKm * METERS_PER_KM);
+}
+
+/** "Tuesday 12 January · AEDT": the pick-up's day and time zone at the airport. */
+export function formatPickupDay({ scheduledPickupAt, timeZoneAbbreviation }) {
+  return joinDetails([formatDay(scheduledPickupAt), timeZoneAbbreviation]);
+}
+
+/** The `time` and `day` with which a message names `timestamp`. */
+export function getTimeTextValues(timestamp) {
+  return { time: formatTime(timestamp), day: formatDate(timestamp, 'ddd D MMM') };
+}
+
 /** The `route`, `time` and `day` with which a message names an order. */
 export function getOrderTextValues(order) {
-  return {
-    route: formatOrderTitle(order),
-    time: formatTime(order.scheduledPickupAt),
-    day: formatDate(order.scheduledPickupAt, 'ddd D MMM'),
-  };
+  return { route: formatOrderTitle(order), ...getTimeTextValues(order.scheduledPickupAt) };
+}
+
+/** The flight's status, or `unreported`: "On time" would be a guess before the feed reports it. */
+export function getFlightDisplayStatus({ status, updatedAt }) {
+  return updatedAt ? status : 'unreported';
+}
+
+/** "Delayed 30 min", or "QF437 delayed 30 min" with `hasNumber`. */
+export function formatFlightStatus(flight, { hasNumber }) {
+  const group = hasNumber ? 'numberedStatus' : 'status';
+  return i18n.t(`flight.${group}.${getFlightDisplayStatus(flight)}`, {
+    number: flight.number,
+    duration: formatDuration(Math.abs(flight.delayMinutes)),
+    time: formatTime(flight.expectedAt),
+  });
 }
 
 /** "from Sydney" or "to Perth"; null until the feed names the city. */

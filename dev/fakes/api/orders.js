@@ -1,5 +1,28 @@
 import { FakeApiError } from './errors';
 
+export function buildFlight(overrides) {
+  return {
+    id: 'flight-1',
+    number: 'QF437',
+    movement: 'arrival',
+    status: 'scheduled',
+    scheduledArrival: '2027-03-02T13:45:00+11:00',
+    estimatedArrival: null,
+    actualArrival: null,
+    scheduledDeparture: null,
+    estimatedDeparture: null,
+    expectedAt: '2027-03-02T13:45:00+11:00',
+    delayMinutes: 0,
+    terminal: 'T2',
+    gate: '23',
+    callsign: 'QFA437',
+    origin: 'Sydney',
+    destination: null,
+    updatedAt: '2027-03-02T13:00:00+11:00',
+    ...overrides,
+  };
+}
+
 export function buildOrder(overrides) {
   return {
     id: 'order-1',
@@ -7,7 +30,10 @@ export function buildOrder(overrides) {
     direction: 'from_airport',
     status: 'assigned',
     airportCode: 'MEL',
+    airportName: 'Melbourne Airport',
     terminal: 'T2',
+    terminalName: 'Terminal 2',
+    timeZoneAbbreviation: 'AEDT',
     pickup: { address: 'Arrival Drive', suburb: 'Melbourne Airport', lat: -37.67, lng: 144.85 },
     dropoff: { address: '8 Riverside Quay', suburb: 'Southbank', lat: -37.821, lng: 144.963 },
     scheduledPickupAt: '2027-03-02T14:05:00+11:00',
@@ -17,11 +43,17 @@ export function buildOrder(overrides) {
     bags: 3,
     notes: null,
     distanceKm: 25.1,
+    estimatedTripMinutes: 28,
+    holdReason: null,
+    hasConflict: false,
+    cancellationReason: null,
+    dispatchPhone: '+61370101234',
     fare: {
       fareCents: 8000,
       tollsCents: 600,
       airportFeeCents: 500,
       waitingCents: 0,
+      cancellationFeeCents: 0,
       commissionCents: 1600,
       commissionRateBps: 2000,
       netCents: 7500,

@@ -5,6 +5,7 @@ import { createEarningsState, earningsHandlers } from './earnings';
 import { createEventsState, eventsHandlers } from './events';
 import { createOrdersState, ordersHandlers } from './orders';
 import { createPasswordResetState, passwordResetHandlers } from './passwordReset';
+import { createReservationsState, reservationsHandlers } from './reservations';
 import { createTripsState, tripsHandlers } from './trips';
 
 /** `'METHOD /path/{param}': ({ state, params, query, body, headers }) => responseBody`. */
@@ -16,6 +17,7 @@ export const defaultHandlers = {
   ...eventsHandlers,
   ...ordersHandlers,
   ...passwordResetHandlers,
+  ...reservationsHandlers,
   ...tripsHandlers,
 };
 
@@ -28,6 +30,7 @@ export function createInitialState() {
     ...createEventsState(),
     ...createOrdersState(),
     ...createPasswordResetState(),
+    ...createReservationsState(),
     ...createTripsState(),
   };
 }

@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
-import { formatDuration, formatTime } from '../../utils/formatters';
+import { formatFlightStatus, getFlightDisplayStatus } from '../../utils/orderText';
 import { Pill } from '../Pill';
 
 export const FLIGHT_STATUS_TONES = {
@@ -14,13 +12,10 @@ export const FLIGHT_STATUS_TONES = {
 };
 
 export function FlightStatusPill({ flight, hasNumber }) {
-  const { t } = useTranslation();
-  // "On time" would be a guess for a flight that the feed has not reported.
-  const status = flight.updatedAt ? flight.status : 'unreported';
-  const label = t(`flight.${hasNumber ? 'numberedStatus' : 'status'}.${status}`, {
-    number: flight.number,
-    duration: formatDuration(Math.abs(flight.delayMinutes)),
-    time: formatTime(flight.expectedAt),
-  });
-  return <Pill label={label} tone={FLIGHT_STATUS_TONES[status]} />;
+  return (
+    <Pill
+      label={formatFlightStatus(flight, { hasNumber })}
+      tone={FLIGHT_STATUS_TONES[getFlightDisplayStatus(flight)]}
+    />
+  );
 }

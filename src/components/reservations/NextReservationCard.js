@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSchedule } from '../../hooks/useSchedule';
+import { useServerTime } from '../../hooks/useServerTime';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+import { formatCurrency, formatRelativeDay, formatTime } from '../../utils/formatters';
+import { formatOrderTitle, joinDetails } from '../../utils/orderText';
+import { Card } from '../Card';
+import { IconTile } from '../IconTile';
+import { Row } from '../Row';
+import { SectionLabel } from '../SectionLabel';
+import { Text } from '../Text';
+import { ReservationStatus } from './ReservationStatus';
+
+const CLOCK_INTERVAL_MS = 60_000;
+
+function isUpcoming({ status, holdReason, scheduledPickupAt }, nowMs) {
+  // A held order stays on the schedule past its time, where it would hide the next real trip.
+  return status === 'assigned' && (!holdReason || Date.parse(scheduledPickupAt) > nowMs);
+}
+
+/** Home's next reservation with its label, or nothing when the driver has none. */
+export function NextReservationCard() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const nowMs = useServerTime(CLOCK_INTERVAL_MS);
+  const order = useSchedule().orders.find((item) => isUpcoming(item, nowMs));
+  if (!order) return null;
+
+  const pickupDay = formatRelativeDay(order.scheduledPickupAt, nowMs);
+  return (
+    <View style={styles.stack}>
+      <SectionLabel>{joinDetails([t('reservations.next'), pickupDay])}</SectionLabel>
+      <Card onPress={() => navigate('OrderDetail', { orderId: order.id })} style={styles.stack}>
+        <Row gap={spacing.md}>
+          <IconTile icon="airplane" />
+          <View style={layout.fill}>
+            <Row isSpread style={styles.heading}>
+              <Text variant="heading" isTabular>
+                {formatTime(order.scheduledPickupAt)}
+              </Text>
+              <Text variant="heading" color="primaryLight" isTabular>
+                {formatCurrency(order.fare.netCents)}
+              </Text>
+            </Row>
+            <Text variant="secondary" numberOfLines={2}>
+              {joinDetails([formatOrderTitle(order), order.flight?.number])}
+            </Text>
+          </View>
+        </Row>
+        <ReservationStatus order={order} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.sm },
+  heading: { flexWrap: 'wrap', rowGap: 0 },
+});

@@ -1,0 +1,59 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { markNotificationsRead } from '../services/notificationHistory';
+import { queryClient } from '../services/queryClient';
+import { queryKeys } from '../services/queryKeys';
+import { fetchRoute } from '../services/routesApi';
+import { listItems } from '../utils/pagination';
+import { buildRouteLines, decodeRoute } from '../utils/routeGeometry';
+import { useNotifications } from './useNotifications';
+import { useOrder } from './useOrder';
+import { useSchedule } from './useSchedule';
+
+function findOpenReservation(orderId) {
+  const summary = queryClient
+    .getQueriesData({ queryKey: queryKeys.openReservations })
+    .flatMap(([, data]) => listItems(data))
+    .find(({ id }) => id === orderId);
+  return summary && { ...summary, canReserve: true };
+}
+
+/**
+ * The order, from a list's cache until its own response arrives. A copy from the open list has no
+ * passenger details. `wasUnassigned` says that dispatch took it from this driver.
+ */
+export function useOrderDetail(orderId) {
+  const query = useOrder(orderId);
+  const scheduledOrder = useSchedule().orders.find(({ id }) => id === orderId);
+  const lastChange = useNotifications().changes.find((change) => change.orderId === orderId);
+  const order = query.data ?? scheduledOrder ?? findOpenReservation(orderId);
+
+  useEffect(() => markNotificationsRead(orderId), [orderId, lastChange]);
+
+  return {
+    query,
+    // Only the schedule's leave-by time is from the phone's position, and the reminder uses it.
+    order:
+      order?.status === 'assigned' && scheduledOrder
+        ? { ...order, recommendedDepartureAt: scheduledOrder.recommendedDepartureAt }
+        : order,
+    isUnavailable: query.error?.status === 404,
+    wasUnassigned: lastChange?.kind === 'unassigned',
+  };
+}
+
+function selectRouteLines(route) {
+  return buildRouteLines(decodeRoute(route));
+}
+
+/** The map lines of the trip from pick-up to drop-off; undefined until, or unless, they load. */
+export function useTripLines({ id, pickup, dropoff }) {
+  return useQuery({
+    // A stop moves with a terminal change, and becomes exact once the order is the driver's.
+    queryKey: ['tripRoute', id, pickup, dropoff],
+    queryFn: () => fetchRoute(id, { leg: 'dropoff' }),
+    select: selectRouteLines,
+    meta: { isPersisted: false },
+  }).data;
+}
