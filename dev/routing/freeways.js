@@ -1,6 +1,7 @@
 const {
   findNearestPoint,
   intersectSegments,
+  listCellKeys,
   listSegments,
   measureBearing,
   movePoint,
@@ -13,6 +14,7 @@ const { joinPathEnds } = require('./surfaceRoads');
 const CARRIAGEWAY_OFFSET_METERS = 14;
 const RAMP_LENGTH_METERS = 380;
 const RAMP_OFFSET_METERS = 80;
+const SEARCH_CELL_METERS = 200;
 const EXIT_LANE_METERS = 300;
 const EXIT_LANE_TAGS = { lanes: 3, 'turn:lanes': 'slight_left|through|through' };
 
@@ -49,7 +51,10 @@ function findIndexRange(points, ...ends) {
 /** Returns where `carriageway` crosses `points` and the ramps' ends on it, or null. */
 function findCrossing(carriageway, points) {
   const otherSegments = listSegments(points);
+  const listCells = (segment) => listCellKeys(segment, SEARCH_CELL_METERS);
+  const otherCells = new Set(otherSegments.flatMap(listCells));
   for (const segment of listSegments(carriageway.points)) {
+    if (!listCells(segment).some((cell) => otherCells.has(cell))) continue;
     const crossed = otherSegments.find((other) => intersectSegments(segment, other));
     if (crossed) {
       const point = intersectSegments(segment, crossed);

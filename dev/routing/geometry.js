@@ -28,8 +28,14 @@ function parsePath(text) {
   return text.split(' ').map(parsePoint);
 }
 
+function measureSquaredDistance(start, end) {
+  const width = end.x - start.x;
+  const height = end.y - start.y;
+  return width * width + height * height;
+}
+
 function measureDistance(start, end) {
-  return Math.sqrt((end.x - start.x) ** 2 + (end.y - start.y) ** 2);
+  return Math.sqrt(measureSquaredDistance(start, end));
 }
 
 function measureBearing(start, end) {
@@ -51,7 +57,9 @@ function listSegments(points) {
 
 function findNearestPoint(points, target) {
   return points.reduce((nearest, point) =>
-    measureDistance(point, target) < measureDistance(nearest, target) ? point : nearest,
+    measureSquaredDistance(point, target) < measureSquaredDistance(nearest, target)
+      ? point
+      : nearest,
   );
 }
 
