@@ -36,6 +36,8 @@ if (env.EAS_BUILD_PLATFORM) validateBuildSettings();
 module.exports = {
   name: 'Landside',
   slug: 'landside',
+  // The card gateway's form returns to the app through this scheme.
+  scheme: 'landside',
   version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',

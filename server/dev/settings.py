@@ -17,6 +17,14 @@ DEFAULTS: dict[str, Any] = {
     # Numbers that ACMA reserves for fictional use.
     "dispatch_phone": "03 7010 1234",
     "relay_phone": "03 7010 5678",
+    "card_gateway_api_key": "development-only-card-gateway-key",
+    "aba": {
+        "bank": "CBA",
+        "user_id": "000000",
+        "account_name": "Landside Development",
+        "bsb": "063-000",
+        "account_number": "10000001",
+    },
 }
 
 

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
 from landside.mail.sender import MailSender
+from landside.payouts.card_gateway import CardGateway
 from landside.storage.files import FileStorage
 
 
@@ -10,3 +11,4 @@ class Adapters:
 
     mail_sender: MailSender
     file_storage: FileStorage
+    card_gateway: CardGateway | None

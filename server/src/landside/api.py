@@ -19,10 +19,14 @@ from landside.operators import endpoints as operators
 from landside.orders import endpoints as orders
 from landside.orders import operator_endpoints as operator_orders
 from landside.password_resets import endpoints as password_resets
+from landside.payouts import endpoints as payouts
+from landside.payouts import method_endpoints as payout_methods
+from landside.payouts import operator_endpoints as operator_payouts
 from landside.recordings import endpoints as recordings
 from landside.reservations import endpoints as reservations
 from landside.routing import endpoints as routing
 from landside.routing import operator_endpoints as operator_routing
+from landside.statements import endpoints as statements
 
 MAX_BODY_BYTES = 64 * 1024
 
@@ -43,14 +47,19 @@ ROUTERS = [
     operator_documents.operator_router,
     operator_drivers.operator_router,
     operator_orders.operator_router,
+    operator_payouts.operator_router,
     operator_routing.operator_router,
     operators.operator_router,
     orders.driver_router,
     password_resets.public_router,
+    payout_methods.driver_router,
+    payouts.card_gateway_router,
+    payouts.driver_router,
     recordings.driver_router,
     recordings.operator_router,
     reservations.driver_router,
     routing.driver_router,
+    statements.driver_router,
 ]
 
 

@@ -1,10 +1,20 @@
 from pathlib import Path
-from typing import Annotated, TypeVar
+from typing import Annotated, Self, TypeVar
 
-from pydantic import AfterValidator, Field, NonNegativeInt, PositiveInt, SecretStr, ValidationError
+from pydantic import (
+    AfterValidator,
+    Field,
+    NonNegativeInt,
+    PositiveFloat,
+    PositiveInt,
+    SecretStr,
+    ValidationError,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from landside.fields import PhoneNumber
+from landside.payouts.aba import AbaSettings
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 12
@@ -35,6 +45,8 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
 
+    model_config = SettingsConfigDict(env_nested_delimiter="_", env_nested_max_split=1)
+
     redis_url: str = Field(pattern=r"^rediss?://")
     routing_url: str = Field(pattern=r"^https?://")
     # Only the worker for the traffic queue needs this.
@@ -47,7 +59,21 @@ class Settings(DatabaseSettings):
     dispatch_phone: PhoneNumber
     relay_phone: PhoneNumber | None = None
     cancellation_fee_cents: NonNegativeInt = 2500
-    card_payout_fee_cents: NonNegativeInt = 150
+
+    # From ABA_BANK, ABA_USER_ID and so on. Without it, no bank batch can be created.
+    aba: AbaSettings | None = None
+    # Without an address, the card method is not offered.
+    card_gateway_url: str | None = Field(None, pattern=r"^https?://")
+    card_gateway_api_key: SecretStr | None = None
+    card_gateway_timeout_seconds: PositiveFloat = 10
+    # Below the minimum payout, so that the driver always receives something.
+    card_payout_fee_cents: int = Field(150, ge=0, le=1000)
+
+    @model_validator(mode="after")
+    def require_card_gateway_api_key(self) -> Self:
+        if self.card_gateway_url and self.card_gateway_api_key is None:
+            raise ValueError("CARD_GATEWAY_URL is set, but CARD_GATEWAY_API_KEY is not")
+        return self
 
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
@@ -60,7 +86,8 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     except ValidationError as error:
         lines = []
         for detail in error.errors():
-            variable = str(detail["loc"][0]).upper() if detail["loc"] else "Settings"
+            names = [part.upper() for part in detail["loc"] if isinstance(part, str)]
+            variable = "_".join(names) or "Settings"
             reason = detail["msg"].removeprefix("Value error, ")
             lines.append(f"{variable}: {'is not set' if detail['type'] == 'missing' else reason}")
         raise SystemExit("\n".join(lines)) from None

@@ -4,11 +4,13 @@ from fastapi import Header
 
 from landside.errors import ApiError
 
+IDEMPOTENCY_KEY_PATTERN = r"^[!-~]{1,100}$"
+
 IdempotencyKey = Annotated[
     str,
     Header(
         alias="Idempotency-Key",
-        pattern=r"^[!-~]{1,100}$",
+        pattern=IDEMPOTENCY_KEY_PATTERN,
         description="A repeated key returns the first request's result and changes nothing.",
     ),
 ]

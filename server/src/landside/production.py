@@ -11,6 +11,7 @@ from landside.config import Settings
 from landside.context import AppContext, create_context
 from landside.logs import configure_logging
 from landside.mail.smtp import SmtpMailSender, SmtpSettings
+from landside.payouts.card_gateway import create_card_gateway
 from landside.storage.s3 import S3FileStorage, S3Settings
 
 
@@ -29,5 +30,6 @@ def create_production_context(settings: ProductionSettings) -> AppContext:
     adapters = Adapters(
         mail_sender=SmtpMailSender(settings),
         file_storage=S3FileStorage(settings),
+        card_gateway=create_card_gateway(settings),
     )
     return create_context(settings, adapters)

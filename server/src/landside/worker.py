@@ -10,12 +10,14 @@ from landside.locations import tasks as locations
 from landside.mail import tasks as mail
 from landside.orders import tasks as orders
 from landside.password_resets import tasks as password_resets
+from landside.payouts import card_settlement
 from landside.periodic import DEFAULT_QUEUE, PeriodicTask
 from landside.recordings import tasks as recordings
 from landside.reservations import tasks as reservations
 from landside.routing import tasks as routing
 
 PERIODIC_TASKS: list[PeriodicTask] = [
+    *card_settlement.PERIODIC_TASKS,
     *dispatch.PERIODIC_TASKS,
     *documents.PERIODIC_TASKS,
     *event_emails.PERIODIC_TASKS,

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from landside.clock import get_current_time
 from landside.earnings.models import LedgerEntry, LedgerEntryKind
+from landside.earnings.periods import Period
 from landside.orders.models import Order
 from landside.orders.pricing import calculate_breakdown
 from landside.payouts.models import Payout
@@ -95,10 +96,15 @@ def find_first_entry_time(session: Session, driver_id: UUID) -> datetime | None:
     )
 
 
-def select_entries(driver_id: UUID) -> Select[LedgerEntry]:
+def select_entries(driver_id: UUID, period: Period | None = None) -> Select[LedgerEntry]:
     """Select the driver's entries with their orders and payouts, in one query."""
-    return (
+    statement = (
         select(LedgerEntry)
         .where(LedgerEntry.driver_id == driver_id)
         .options(joinedload(LedgerEntry.order), joinedload(LedgerEntry.payout))
+    )
+    if period is None:
+        return statement
+    return statement.where(
+        LedgerEntry.occurred_at >= period.starts_at, LedgerEntry.occurred_at < period.ends_at
     )

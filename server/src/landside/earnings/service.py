@@ -34,9 +34,7 @@ def get_earnings(session: Session, driver_id: UUID, request: EarningsRequest) ->
     )
     page = fetch_page(
         session,
-        select_entries(driver_id).where(
-            LedgerEntry.occurred_at >= period.starts_at, LedgerEntry.occurred_at < period.ends_at
-        ),
+        select_entries(driver_id, period),
         request.page,
         sort_by=(LedgerEntry.occurred_at, LedgerEntry.id),
         is_descending=True,

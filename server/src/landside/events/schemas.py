@@ -10,6 +10,7 @@ from pydantic import Field
 from landside.dispatch.schemas import OfferResponse
 from landside.events.models import EventName
 from landside.orders.schemas import OrderSummary
+from landside.payouts.models import PayoutStatus
 from landside.schemas import ApiModel, RequestModel
 
 MAX_EVENT_BATCH_SIZE = 200
@@ -50,6 +51,13 @@ class OrderEventPayload(EventPayload):
     previous_pickup_at: datetime | None = Field(description="Set for `pickup_shifted`.")
 
 
+class PayoutUpdatePayload(EventPayload):
+    payout_id: UUID
+    status: PayoutStatus
+    amount_cents: int
+    received_cents: int
+
+
 class OfferEvent(ApiModel):
     name: Literal[EventName.OFFER]
     payload: OfferPayload
@@ -65,7 +73,14 @@ class OrderEvent(ApiModel):
     payload: OrderEventPayload
 
 
-EventResponse = Annotated[OfferEvent | OfferExpiredEvent | OrderEvent, Field(discriminator="name")]
+class PayoutEvent(ApiModel):
+    name: Literal[EventName.PAYOUT_UPDATE]
+    payload: PayoutUpdatePayload
+
+
+EventResponse = Annotated[
+    OfferEvent | OfferExpiredEvent | OrderEvent | PayoutEvent, Field(discriminator="name")
+]
 
 
 class EventsResponse(ApiModel):

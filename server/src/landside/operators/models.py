@@ -12,6 +12,7 @@ from landside.database import Base, CreationTime, PrimaryKey
 class ApiKeyRole(StrEnum):
     OPERATOR = auto()
     FLIGHT_FEED = auto()
+    CARD_GATEWAY = auto()
 
 
 class ApiKey(Base):
@@ -37,6 +38,8 @@ class AlertKind(StrEnum):
     LOGOUT_DURING_TRIP = auto()
     DRIVER_DETAILS_CHANGED = auto()
     SUSPENDED_DRIVER_HAS_ORDER = auto()
+    PAYOUT_DELAYED = auto()
+    PAYOUT_CONFLICT = auto()
 
 
 class OperatorAlert(Base):

@@ -6,6 +6,7 @@ from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, UniqueCon
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from landside.database import Base, CreationTime, PrimaryKey
+from landside.drivers.models import Driver
 
 
 class PayoutMethodKind(StrEnum):
@@ -101,6 +102,7 @@ class Payout(Base):
 
     id: Mapped[PrimaryKey]
     driver_id: Mapped[UUID] = mapped_column(ForeignKey("drivers.id"))
+    driver: Mapped[Driver] = relationship()
     idempotency_key: Mapped[str]
     method_id: Mapped[UUID] = mapped_column(ForeignKey("payout_methods.id"))
     method: Mapped[PayoutMethod] = relationship(lazy="joined")
