@@ -2,6 +2,7 @@ export { buildDocument } from '../dev/fakes/api/documents';
 export { buildDriver } from '../dev/fakes/api/driver';
 export { buildEarnings, buildLedgerEntry } from '../dev/fakes/api/earnings';
 export { FakeApiError } from '../dev/fakes/api/errors';
+export { buildOffer } from '../dev/fakes/api/offers';
 export { buildFlight, buildOrder } from '../dev/fakes/api/orders';
 export { addMinutes, buildOpenReservation, buildReservation } from '../dev/fakes/api/reservations';
 export { sendCancellation, sendFlightDelay, sendOrderChange } from './orderEvents';

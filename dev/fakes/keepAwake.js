@@ -1,13 +1,9 @@
 export function createFakeKeepAwake() {
-  let isActive = false;
+  const activeTags = new Set();
   return {
-    async activate() {
-      isActive = true;
-    },
-    async deactivate() {
-      isActive = false;
-    },
+    activate: async (tag) => activeTags.add(tag),
+    deactivate: async (tag) => activeTags.delete(tag),
 
-    isActive: () => isActive,
+    isActive: () => activeTags.size > 0,
   };
 }

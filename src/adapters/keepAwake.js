@@ -1,8 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-const TAG = 'active-trip';
-
+/** The display stays on while any `tag` is active. */
 export const keepAwake = {
-  activate: () => activateKeepAwakeAsync(TAG),
-  deactivate: () => deactivateKeepAwake(TAG),
+  activate: (tag) => activateKeepAwakeAsync(tag),
+  deactivate: (tag) => deactivateKeepAwake(tag),
 };

@@ -4,7 +4,7 @@ let player = null;
 
 export const offerSound = {
   async play() {
-    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
     player ??= createAudioPlayer(require('../../assets/offer.wav'));
     // A player stays at the end of its source after it has played.
     await player.seekTo(0);

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 
 import { reportError } from '../services/errorReporting';
 import { useAdapters } from './useAdapters';
@@ -6,10 +6,11 @@ import { useAdapters } from './useAdapters';
 /** Keeps the display on while the calling component is mounted. */
 export function useKeepAwake() {
   const { keepAwake } = useAdapters();
+  const tag = useId();
   useEffect(() => {
-    keepAwake.activate().catch(reportError);
+    keepAwake.activate(tag).catch(reportError);
     return () => {
-      keepAwake.deactivate().catch(reportError);
+      keepAwake.deactivate(tag).catch(reportError);
     };
-  }, [keepAwake]);
+  }, [keepAwake, tag]);
 }

@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 
 import { ConnectionBannerLayout } from '../components/app/ConnectionBannerLayout';
+import { OfferLayer } from '../components/offer/OfferLayer';
 import { useDriver } from '../hooks/useDriver';
 import { usePermissions } from '../hooks/usePermissions';
 import { useSession } from '../hooks/useSession';
@@ -32,11 +33,13 @@ function SignedInNavigator() {
   const { data: driver } = useDriver();
   const needsOnboarding = !hasPrompted || driver?.mapConsentShown === false;
   return (
-    <ConnectionBannerLayout>
-      <StackNavigator
-        screens={needsOnboarding ? onboardingScreens : { Tabs: TabNavigator, ...stackScreens }}
-      />
-    </ConnectionBannerLayout>
+    <OfferLayer>
+      <ConnectionBannerLayout>
+        <StackNavigator
+          screens={needsOnboarding ? onboardingScreens : { Tabs: TabNavigator, ...stackScreens }}
+        />
+      </ConnectionBannerLayout>
+    </OfferLayer>
   );
 }
 

@@ -57,6 +57,8 @@ async function handleError(error) {
     return apiClient.request({ ...config, isRetry: true });
   }
   // Not awaited: a teardown step may be waiting for this request to settle.
+  if (apiError.code === 'invalid_token' && config.url === '/auth/refresh')
+    endSession('session_ended');
   if (SESSION_END_CODES.includes(apiError.code)) endSession(apiError.code);
   throw apiError;
 }

@@ -86,6 +86,16 @@ describe('an expired access token', () => {
     expect(isSignedIn()).toBe(true);
   });
 
+  test('ends the session when the refresh token has expired too', async () => {
+    const { api } = await startTestServices();
+    api.expireAccessToken();
+    api.setHandler('POST /auth/refresh', failWith(401, 'invalid_token'));
+
+    await fetchDriver().catch(() => {});
+
+    expect(sessionStore.getState().endReason).toBe('session_ended');
+  });
+
   test('ends the session when the refresh reports a replacement', async () => {
     const { api } = await startTestServices();
     api.expireAccessToken();

@@ -20,7 +20,7 @@ export function buildDriver(overrides) {
 }
 
 export function createDriverState() {
-  return { driver: buildDriver(), online: false, offer: null, locations: [] };
+  return { driver: buildDriver(), online: false, locations: [] };
 }
 
 export function setOnlineStatus(state, { online }) {

@@ -3,6 +3,7 @@ import { createDocumentsState, documentsHandlers } from './documents';
 import { createDriverState, driverHandlers } from './driver';
 import { createEarningsState, earningsHandlers } from './earnings';
 import { createEventsState, eventsHandlers } from './events';
+import { createOffersState, offersHandlers } from './offers';
 import { createOrdersState, ordersHandlers } from './orders';
 import { createPasswordResetState, passwordResetHandlers } from './passwordReset';
 import { createReservationsState, reservationsHandlers } from './reservations';
@@ -15,6 +16,7 @@ export const defaultHandlers = {
   ...driverHandlers,
   ...earningsHandlers,
   ...eventsHandlers,
+  ...offersHandlers,
   ...ordersHandlers,
   ...passwordResetHandlers,
   ...reservationsHandlers,
@@ -28,6 +30,7 @@ export function createInitialState() {
     ...createDriverState(),
     ...createEarningsState(),
     ...createEventsState(),
+    ...createOffersState(),
     ...createOrdersState(),
     ...createPasswordResetState(),
     ...createReservationsState(),

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { resolvePermission } from '../../services/permissions';
+import { useReadinessFix } from '../../hooks/useReadinessFix';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { Button } from '../Button';
@@ -12,13 +11,9 @@ import { SEVERITY_STYLES } from './severityStyles';
 
 export function ReadinessCheckRow({ check: { name, severity, result, values, fix } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const applyFix = useReadinessFix();
   const { icon, tone } = SEVERITY_STYLES[severity];
   const title = t(`readiness.${name}.title`);
-
-  function applyFix() {
-    return fix === 'updateLicence' ? navigation.navigate('Licence') : resolvePermission(name);
-  }
 
   return (
     <View style={styles.row}>
@@ -34,7 +29,7 @@ export function ReadinessCheckRow({ check: { name, severity, result, values, fix
             size="small"
             label={t(`readiness.fixes.${fix}`)}
             accessibilityLabel={`${t(`readiness.fixes.${fix}`)}: ${title}`}
-            onPress={applyFix}
+            onPress={() => applyFix({ name, fix })}
             style={styles.fix}
           />
         ) : null}

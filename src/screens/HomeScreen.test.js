@@ -1,0 +1,150 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, buildOrder, getCurrentRoute, renderApp, restartApp } from '../../testSupport';
+
+const getToggle = () => screen.getByRole('switch', { name: 'Online' });
+
+const withState = (changes) => ({ arrange: ({ api }) => Object.assign(api.state, changes) });
+const withDriver = (changes) => ({
+  arrange: ({ api }) => Object.assign(api.state.driver, changes),
+});
+
+async function press(element) {
+  fireEvent.press(element);
+  await advanceTime(50);
+}
+
+describe('the online toggle', () => {
+  test('takes the driver online', async () => {
+    const { api } = await renderApp();
+
+    await press(getToggle());
+
+    expect(api.state.online).toBe(true);
+  });
+
+  test('takes the driver offline with no network', async () => {
+    const { api } = await renderApp(withState({ online: true }));
+    act(() => api.setIsReachable(false));
+
+    await press(getToggle());
+
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  });
+
+  test('is disabled while reconnecting', async () => {
+    const { api } = await renderApp();
+
+    act(() => api.setIsReachable(false));
+
+    expect(getToggle()).toBeDisabled();
+  });
+
+  test.each([
+    ['location is denied', { permissions: { location: 'denied' } }],
+    ['the licence has expired', withDriver({ licenceStatus: 'expired' })],
+    [
+      'location is switched off',
+      { arrange: ({ adapters }) => adapters.permissions.setIsLocationServiceEnabled(false) },
+    ],
+  ])('is disabled when %s', async (_condition, options) => {
+    await renderApp(options);
+
+    expect(getToggle()).toBeDisabled();
+  });
+
+  test("shows the server's refusal", async () => {
+    const { api } = await renderApp();
+    api.state.driver.licenceStatus = 'expired';
+
+    await press(getToggle());
+
+    expect(screen.getByText(/^Your licence has expired/)).toBeOnTheScreen();
+  });
+});
+
+test.each([true, false])('with online=%s, keep-awake is in the same state', async (online) => {
+  const { adapters } = await renderApp(withState({ online }));
+
+  expect(adapters.keepAwake.isActive()).toBe(online);
+});
+
+describe('warnings', () => {
+  test('are absent when nothing is wrong', async () => {
+    await renderApp(withState({ online: true }));
+
+    expect(screen.queryByText(/Open settings|See details|Update licence/)).toBeNull();
+  });
+
+  test('link to system settings when location is denied', async () => {
+    const { adapters } = await renderApp({ permissions: { location: 'denied' } });
+
+    await press(screen.getByText('Open settings'));
+
+    expect(adapters.permissions.openSettingsCount).toBe(1);
+  });
+
+  test('explain a missing background permission', async () => {
+    await renderApp({ permissions: { backgroundLocation: 'denied' } });
+
+    expect(screen.getByText(/online only while Landside is open/)).toBeOnTheScreen();
+  });
+
+  test('give the date of an expiring licence', async () => {
+    await renderApp(withDriver({ licenceStatus: 'expiring', licenceExpiry: '2027-03-20' }));
+
+    expect(screen.getByText('Your licence expires on 20 March 2027.')).toBeOnTheScreen();
+  });
+
+  test('appear after 2 minutes online with no GPS signal', async () => {
+    const { adapters } = await renderApp(withState({ online: true }));
+
+    adapters.location.setHasSignal(false);
+    await advanceTime(125_000);
+
+    expect(screen.getByText(/^No GPS signal/)).toBeOnTheScreen();
+  });
+});
+
+describe("today's total", () => {
+  const EARNINGS_OPTIONS = {
+    arrange: ({ api }) =>
+      api.setHandler('GET /earnings', () => ({ today: { totalCents: 21_450, tripCount: 3 } })),
+  };
+
+  test('comes from the server', async () => {
+    await renderApp(EARNINGS_OPTIONS);
+
+    expect(screen.getByText('A$214.50')).toBeOnTheScreen();
+  });
+
+  test('survives a restart with no network', async () => {
+    const { api, adapters } = await renderApp(EARNINGS_OPTIONS);
+    await advanceTime(2000);
+    api.state.isReachable = false;
+
+    await restartApp(adapters);
+
+    expect(screen.getByText('A$214.50')).toBeOnTheScreen();
+  });
+});
+
+describe('with a trip in progress', () => {
+  const renderDuringTrip = () =>
+    renderApp(withState({ orders: [buildOrder({ status: 'en_route' })] }));
+
+  test('a launch opens Active Trip', async () => {
+    await renderDuringTrip();
+
+    expect(getCurrentRoute().name).toBe('ActiveTrip');
+  });
+
+  test('"Return to trip" reopens it from Home', async () => {
+    await renderDuringTrip();
+    await press(screen.getByRole('button', { name: 'Back to Home' }));
+
+    await press(screen.getByRole('button', { name: 'Return to trip' }));
+
+    expect(getCurrentRoute().name).toBe('ActiveTrip');
+  });
+});
