@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, getCurrentRoute, renderApp, restartApp } from './testSupport';
 
@@ -32,4 +32,94 @@ test('shows the connection banner when the server becomes unreachable', async ()
   await advanceTime();
 
   expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+});
+
+describe('acceptance 10: after a sign-in on another device', () => {
+  async function replaceOnlineSession() {
+    const { api, adapters } = await renderApp({ arrange: ({ api }) => (api.state.online = true) });
+    act(() => api.endSession('session_replaced'));
+    await advanceTime();
+    return { api, adapters };
+  }
+
+  test('Sign-in shows the other-device message', async () => {
+    await replaceOnlineSession();
+
+    expect(screen.getByText(/logged in on another device/)).toBeOnTheScreen();
+  });
+
+  test('location tracking stops', async () => {
+    const { adapters } = await replaceOnlineSession();
+
+    expect(adapters.location.getTrackingState()).toEqual({
+      isWatching: false,
+      isBackgroundRunning: false,
+    });
+  });
+
+  test('the socket closes', async () => {
+    const { api } = await replaceOnlineSession();
+
+    expect(api.isSocketConnected()).toBe(false);
+  });
+
+  test('a restart stays signed out', async () => {
+    const { api, adapters } = await replaceOnlineSession();
+    api.state.isReachable = false;
+
+    await restartApp(adapters);
+
+    expect(getCurrentRoute().name).toBe('SignIn');
+  });
+});
+
+describe('the recovery screen', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function pressTryAgain() {
+    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await advanceTime();
+    await advanceTime(50);
+  }
+
+  async function renderWithFailingMap() {
+    // React logs every error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const MapView = jest.fn(() => {
+      throw new Error('MapView failed');
+    });
+    const recordError = jest.fn();
+    await renderApp({
+      arrange: ({ adapters }) =>
+        Object.assign(adapters, { map: { MapView }, crashReporter: { recordError } }),
+    });
+    return { MapView, recordError };
+  }
+
+  test('reports a render error', async () => {
+    const { recordError } = await renderWithFailingMap();
+
+    expect(recordError).toHaveBeenCalledWith(new Error('MapView failed'));
+  });
+
+  test('returns to Home after a render error', async () => {
+    const { MapView } = await renderWithFailingMap();
+    MapView.mockImplementation(() => null);
+
+    await pressTryAgain();
+
+    expect(getCurrentRoute().name).toBe('Home');
+  });
+
+  test('opens Home, not Sign-in, once the keychain is readable again', async () => {
+    const { adapters } = await renderApp();
+    adapters.crashReporter.recordError = jest.fn();
+    adapters.secureStorage.setIsReadable(false);
+    await restartApp(adapters);
+    adapters.secureStorage.setIsReadable(true);
+
+    await pressTryAgain();
+
+    expect(getCurrentRoute().name).toBe('Home');
+  });
 });
