@@ -12,14 +12,8 @@ const RECORDING_OPTIONS = {
   directory: 'document',
 };
 
-function setAllowsRecording(allowsRecording) {
-  return setAudioModeAsync({
-    allowsRecording,
-    allowsBackgroundRecording: allowsRecording,
-    playsInSilentMode: true,
-    interruptionMode: 'mixWithOthers',
-  });
-}
+// Each call of `setAudioModeAsync` replaces the whole mode.
+const PLAYBACK_MODE = { playsInSilentMode: true, interruptionMode: 'mixWithOthers' };
 
 // iOS moves the document directory on an app update, so only the part below it is stored.
 function toRelativePath(uri) {
@@ -31,8 +25,13 @@ export const audioRecorder = {
    * Records one file, which the platform ends after `maxDurationSeconds` even while JavaScript
    * timers are suspended. `onFinish` is called when the file ends, also after an error.
    */
-  async startRecording({ maxDurationSeconds, onFinish }) {
-    await setAllowsRecording(true);
+  async startRecording({ maxDurationSeconds, hasNotificationPermission, onFinish }) {
+    await setAudioModeAsync({
+      ...PLAYBACK_MODE,
+      allowsRecording: true,
+      // Android's background recording is a foreground service, which needs its notification.
+      allowsBackgroundRecording: Platform.OS === 'ios' || hasNotificationPermission,
+    });
     // `useAudioRecorder` would tie the recorder to a mounted component.
     // eslint-disable-next-line import/namespace -- native classes have no static export
     const recorder = new AudioModule.AudioRecorder({
@@ -57,7 +56,7 @@ export const audioRecorder = {
       },
     };
   },
-  releaseMicrophone: () => setAllowsRecording(false),
+  releaseMicrophone: () => setAudioModeAsync(PLAYBACK_MODE),
   /** Returns the value for `FormData.append`, or null when the file does not exist. */
   getFormPart(path) {
     const file = new File(Paths.document, path);

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { FareBreakdown } from '../components/order/FareBreakdown';
 import { QueryPlaceholder } from '../components/QueryView';
 import { Screen } from '../components/Screen';
 import { TripOutcome } from '../components/trip/TripOutcome';
@@ -36,6 +37,8 @@ export function TripSummaryScreen({ route }) {
       title={t(isNoShow(order) ? 'trip.summary.noShow' : 'trip.summary.completed')}
       amount={formatCurrency(order.fare.netCents)}
       message={t(hasUnsentStages ? 'trip.summary.expected' : 'trip.summary.added')}
-    />
+    >
+      <FareBreakdown order={order} />
+    </TripOutcome>
   );
 }

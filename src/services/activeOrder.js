@@ -12,7 +12,8 @@ export const activeOrderStore = createStore(null);
 function resolveActiveOrder() {
   const serverOrder = getDriverState().activeOrder;
   const lastRequest = stageRequestsStore.getState().at(-1);
-  if (!lastRequest) return serverOrder ?? unsettledTripStore.getState()?.order;
+  const unsettledOrder = unsettledTripStore.getState()?.order;
+  if (!lastRequest) return unsettledOrder?.status === 'on_board' ? unsettledOrder : serverOrder;
 
   // The server's copy has the latest flight and waiting times.
   const order = serverOrder?.id === lastRequest.order.id ? serverOrder : lastRequest.order;

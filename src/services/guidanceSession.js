@@ -11,7 +11,7 @@ import {
 import { findDivergentPoints } from '../utils/guidance/routeComparison';
 import { getReliableHeading } from '../utils/guidance/routeMatching';
 import { buildSnapshot } from '../utils/guidance/snapshot';
-import { applyFix, applyTick, createTracking } from '../utils/guidance/tracking';
+import { applyFix, applyTick, createTracking, isStationary } from '../utils/guidance/tracking';
 import { collectDuePrompts } from '../utils/guidance/voicePrompts';
 
 function toOrigin(fix) {
@@ -128,7 +128,11 @@ export function createGuidanceSession(options) {
 
   function announceDuePrompts() {
     if (!tracking.match) return;
-    const due = collectDuePrompts(route, nextPromptIndex, tracking.offsetMeters);
+    // A vehicle that stops just short of the destination never reaches the last prompt's trigger.
+    const hasStopped =
+      isStationary(latestFix) && calculateProgress(route, tracking.offsetMeters).hasArrived;
+    const offsetMeters = hasStopped ? route.distanceMeters : tracking.offsetMeters;
+    const due = collectDuePrompts(route, nextPromptIndex, offsetMeters);
     nextPromptIndex = due.nextPromptIndex;
     due.prompts.forEach((prompt) => onPrompt(prompt));
   }

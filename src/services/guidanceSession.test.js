@@ -115,6 +115,18 @@ describe('without a network', () => {
   });
 });
 
+describe('the arrival', () => {
+  it('is announced when the vehicle stops just short of the destination', async () => {
+    const route = buildRoute([{}, { north: 500 }, { north: 500, east: 5 }]);
+    const session = startSession({ fetchRoute: jest.fn().mockResolvedValue(route) });
+    const restingFix = buildFix({ north: 490, speedMps: 0, seconds: 50 });
+
+    await session.drive([...buildNorthboundFixes(0, 490), restingFix]);
+
+    expect(session.onPrompt.mock.lastCall[0].text).toBe('Road 2 now');
+  });
+});
+
 describe('a wrong turn', () => {
   it('is rerouted once', async () => {
     const detour = buildRoute([{ north: 500 }, { north: 500, east: -900 }]);

@@ -57,6 +57,7 @@ function getOrderIdToRecord() {
 async function startSegment(orderId) {
   const recording = await getAdapters().audioRecorder.startRecording({
     maxDurationSeconds: SEGMENT_SECONDS,
+    hasNotificationPermission: permissionsStore.getState().notifications === 'granted',
     onFinish: synchronizeRecorder,
   });
   openSegment = { orderId, recording, startedAtMs: getServerTimeMs() };

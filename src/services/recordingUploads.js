@@ -1,15 +1,12 @@
 import { getAdapters } from './adapterRegistry';
 import { reportError } from './errorReporting';
 import { putRecording } from './recordingsApi';
-import { flushStageQueue } from './stageQueue';
 import { createUploadQueue, isRejection } from './uploadQueue';
 
 async function uploadSegment(segment) {
   const { audioRecorder } = getAdapters();
   const filePart = audioRecorder.getFormPart(segment.path);
   if (!filePart) return;
-  // The server accepts audio only for a trip that it knows has boarded.
-  await flushStageQueue();
   try {
     await putRecording(segment, filePart);
   } catch (error) {

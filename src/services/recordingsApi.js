@@ -6,7 +6,7 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 /**
  * @param {{ id: string, orderId: string, startedAt: string, durationSec: number }} segment
  * @param {object} filePart
- * @returns {Promise<import('./schema').components['schemas']['Recording']>}
+ * @returns {Promise<import('./schema').components['schemas']['RecordingResponse']>}
  */
 export function putRecording({ id, orderId, startedAt, durationSec }, filePart) {
   const form = new FormData();

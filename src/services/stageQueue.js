@@ -1,7 +1,7 @@
 import { combineSubscriptions } from '../utils/createEmitter';
 import { showErrorToast } from '../utils/toast';
 import { onBeforeLogout } from './authentication';
-import { cacheOrder } from './driverState';
+import { cacheOrder, getDriverState, updateDriverState } from './driverState';
 import { createPersistedStore } from './persistedStore';
 import { queryClient } from './queryClient';
 import { getServerTimeMs } from './serverClock';
@@ -21,6 +21,11 @@ export const unsettledTripStore = createPersistedStore({
   defaultValue: null,
 });
 
+async function recordInterruption(order, { reason, needsSettlement }) {
+  if (needsSettlement) await unsettledTripStore.save({ order, reason });
+  if (getDriverState().activeOrder?.id === order.id) updateDriverState({ activeOrder: null });
+}
+
 async function sendStageRequest({ order, stage, occurredAt }) {
   try {
     const updatedOrder = await postStage(order.id, { stage, occurredAt });
@@ -30,11 +35,9 @@ async function sendStageRequest({ order, stage, occurredAt }) {
     if (stage === 'completed') queryClient.invalidateQueries();
   } catch (error) {
     if (!isRejection(error) || !isSignedIn()) throw error;
-    if (error.needsSettlement) {
-      await unsettledTripStore.save({ order: { ...order, status: stage }, reason: error.reason });
-    } else if (error.code !== 'trip_interrupted') {
-      showErrorToast(error);
-    }
+    if (error.code === 'trip_interrupted')
+      await recordInterruption({ ...order, status: stage }, error);
+    else showErrorToast(error);
     queryClient.invalidateQueries();
   }
 }
@@ -44,8 +47,6 @@ const stageQueue = createUploadQueue({ key: 'stageQueue', version: 1, sendItem: 
 /** The unconfirmed `{ order, stage, occurredAt }` requests, oldest first. */
 export const stageRequestsStore = stageQueue.itemsStore;
 
-export const flushStageQueue = stageQueue.flush;
-
 /** Moves `order` to its next stage on the phone, and sends the request when it can. */
 export function enqueueNextStage(order) {
   const occurredAt = new Date(getServerTimeMs()).toISOString();
@@ -54,7 +55,7 @@ export function enqueueNextStage(order) {
 
 export async function reportNoShow(orderId) {
   // The server accepts a no-show only after it has the `arrived` stage.
-  await flushStageQueue();
+  await stageQueue.flush();
   cacheOrder(await postNoShow(orderId));
   queryClient.invalidateQueries();
 }
@@ -63,7 +64,7 @@ export function startStageQueue(adapters) {
   unsettledTripStore.load();
   return combineSubscriptions([
     stageQueue.start(adapters),
-    onBeforeLogout(flushStageQueue),
+    onBeforeLogout(stageQueue.flush),
     onSessionEnd(unsettledTripStore.clear),
   ]);
 }

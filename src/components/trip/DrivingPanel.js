@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useGuidance } from '../../hooks/useGuidance';
 import { useRecordingChoice } from '../../hooks/useRecording';
 import { layout } from '../../styles/layout';
+import { formatTime } from '../../utils/formatters';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
+import { FlightStatusPill } from '../order/FlightStatusPill';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { ArrivalEstimate } from './ArrivalEstimate';
-import { ArrivingFlightPill } from './ArrivingFlightPill';
 import { PassengerSummary } from './PassengerSummary';
 import { RecordingIndicator } from './RecordingIndicator';
 import { TripActions } from './TripActions';
@@ -27,6 +28,24 @@ function RoutePills() {
       {route?.hasToll ? <Pill tone="neutral" icon="card" label={t('guidance.toll')} /> : null}
       {route?.hasLiveTraffic ? (
         <Pill tone="neutral" icon="pulse" label={t('guidance.liveTraffic')} />
+      ) : null}
+    </>
+  );
+}
+
+function FlightPills({ flight }) {
+  const { t } = useTranslation();
+  // The pill of a landed or unreported flight already states its time.
+  const hasEta = flight.movement === 'arrival' && flight.updatedAt && flight.status !== 'landed';
+  return (
+    <>
+      <FlightStatusPill hasNumber flight={flight} />
+      {hasEta ? (
+        <Pill
+          tone="neutral"
+          icon="airplane"
+          label={t('trip.etaAt', { time: formatTime(flight.expectedAt) })}
+        />
       ) : null}
     </>
   );
@@ -52,6 +71,7 @@ export function DrivingPanel({ order, stopAddress }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const isOnBoard = order.status === 'on_board';
+  const isFlightRelevant = order.flight && !(isOnBoard && order.direction === 'from_airport');
   return (
     <>
       <View>
@@ -72,7 +92,7 @@ export function DrivingPanel({ order, stopAddress }) {
         </Row>
         <Row gap={6} style={styles.pills}>
           <RecordingIndicator />
-          {isOnBoard ? null : <ArrivingFlightPill flight={order.flight} />}
+          {isFlightRelevant ? <FlightPills flight={order.flight} /> : null}
           {order.waiting && !isOnBoard ? <WaitingPill waiting={order.waiting} /> : null}
           <RoutePills />
         </Row>

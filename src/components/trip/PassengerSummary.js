@@ -1,27 +1,20 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../../styles/tokens';
+import { layout } from '../../styles/layout';
+import { PassengerCounts } from '../order/PassengerCounts';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
 export function PassengerSummary({ order }) {
-  const { t } = useTranslation();
   return (
-    <View accessible>
-      <Row isSpread style={styles.heading}>
-        <Text variant="bodyStrong">{order.passengerFirstName}</Text>
-        <Text variant="secondary">
-          {t('trip.passengerCount', { count: order.passengers })}
-          {' · '}
-          {t('trip.bagCount', { count: order.bags })}
+    <View>
+      <Row>
+        <Text variant="bodyStrong" style={layout.fill}>
+          {order.passengerFirstName}
         </Text>
+        <PassengerCounts order={order} />
       </Row>
       {order.notes ? <Text variant="secondary">{order.notes}</Text> : null}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexWrap: 'wrap', rowGap: 0, columnGap: spacing.md },
-});

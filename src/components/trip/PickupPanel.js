@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
+import { FlightStatusPill } from '../order/FlightStatusPill';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { ArrivingFlightPill } from './ArrivingFlightPill';
 import { NoShowAction } from './NoShowAction';
 import { PassengerSummary } from './PassengerSummary';
 import { RecordingReminder } from './RecordingReminder';
@@ -23,7 +23,7 @@ export function PickupPanel({ order, stopAddress }) {
           <Text variant="title" role="heading">
             {isAtAirport ? t('trip.atAirport', { name: airportStopName }) : t('trip.atPickup')}
           </Text>
-          <ArrivingFlightPill flight={order.flight} />
+          {order.flight ? <FlightStatusPill hasNumber flight={order.flight} /> : null}
         </Row>
         <Text variant="secondary">{order.meetingInstructions ?? stopAddress}</Text>
       </View>

@@ -16,7 +16,8 @@ export function TripOutcome({ icon, tone, title, amount, message, hasDispatchBut
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatchPhone = useDriver().data?.dispatchPhone;
-  useAnnouncement(title);
+  const heading = amount ? `${title}, ${amount}` : title;
+  useAnnouncement(heading);
 
   const footer = (
     <>
@@ -41,14 +42,16 @@ export function TripOutcome({ icon, tone, title, amount, message, hasDispatchBut
     <Screen footer={footer}>
       <View style={styles.heading}>
         <IconTile icon={icon} tone={tone} size={64} style={styles.icon} />
-        <Text variant="title" role="heading" isCentered>
-          {title}
-        </Text>
-        {amount ? (
-          <Text variant="hero" color="primaryLight" isTabular>
-            {amount}
+        <View accessible role="heading" aria-label={heading} style={styles.title}>
+          <Text variant="title" isCentered>
+            {title}
           </Text>
-        ) : null}
+          {amount ? (
+            <Text variant="hero" color="primaryLight" isTabular>
+              {amount}
+            </Text>
+          ) : null}
+        </View>
         <Text color="textSecondary" isCentered>
           {message}
         </Text>
@@ -66,6 +69,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.lg,
   },
+  title: { alignItems: 'center' },
   icon: { marginBottom: spacing.md },
   dispatchButton: { marginBottom: spacing.xs },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { colors, spacing } from '../../styles/tokens';
+import { formatStopAddress } from '../../utils/orderText';
 import { Banner } from '../Banner';
 import { Sheet } from '../Sheet';
 import { DrivingPanel } from './DrivingPanel';
@@ -13,10 +14,6 @@ import { MapControls } from './MapControls';
 import { PickupPanel } from './PickupPanel';
 import { StageButton } from './StageButton';
 import { TripMap } from './TripMap';
-
-function formatStopAddress({ address, suburb }) {
-  return address.includes(suburb) ? address : `${address}, ${suburb}`;
-}
 
 /** A trip in progress. Only leaf components subscribe to fixes and to the clock. */
 export function TripView({ order, needsSettlement }) {

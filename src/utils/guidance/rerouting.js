@@ -7,6 +7,8 @@ const MIN_REROUTE_TRAVEL_METERS = 50;
 const BACKOFF_RESET_METERS = 200;
 // At the destination the driver looks for a bay or walks, and needs no route back to the kerb.
 const DESTINATION_RADIUS_METERS = 150;
+const MAX_UNDRIVEN_METERS = 40;
+const MAX_PARKING_SPEED_MPS = 5;
 
 export const FASTER_ROUTE_INTERVAL_MS = 120_000;
 const MIN_SAVING_SECONDS = 120;
@@ -33,7 +35,8 @@ export function shouldResetBackoff(attempt, tracking) {
 
 export function isParkedAtDestination(route, tracking) {
   return (
-    route.distanceMeters - tracking.offsetMeters <= DESTINATION_RADIUS_METERS &&
+    route.distanceMeters - tracking.offsetMeters <= MAX_UNDRIVEN_METERS &&
+    tracking.lastFix.speedMps < MAX_PARKING_SPEED_MPS &&
     measureDistance(tracking.lastFix, route.points.at(-1)) <= DESTINATION_RADIUS_METERS
   );
 }

@@ -30,10 +30,11 @@ describe('shouldReroute', () => {
   });
 
   it.each([
-    [100, false],
-    [200, true],
-  ])('%i m past the destination, is %s', (metersPast, expected) => {
-    const lastFix = buildFix({ north: 1000, east: 1000 + metersPast });
+    [100, 2, false],
+    [100, 12, true],
+    [200, 2, true],
+  ])('%i m past the destination at %i m/s, is %s', (metersPast, speedMps, expected) => {
+    const lastFix = buildFix({ north: 1000, east: 1000 + metersPast, speedMps });
     const tracking = { ...offRoute, offsetMeters: route.distanceMeters, lastFix };
 
     expect(shouldReroute({ route, tracking, attempt: null, nowMs: 0 })).toBe(expected);

@@ -5,7 +5,7 @@ import { measureHeadingDifference, toCoordinates, translatePoint } from './geome
 
 const OFF_ROUTE_METERS = 50;
 const OFF_ROUTE_ACCURACY_FACTOR = 2;
-// A vehicle that also points away from the road is off the route sooner.
+// A vehicle that points away from the road, or has driven past a turn, is off the route sooner.
 const DIVERGING_METERS = 25;
 const DIVERGING_DEGREES = 35;
 const OPPOSING_DEGREES = 135;
@@ -40,22 +40,25 @@ function projectFix(segment, fix) {
   return {
     offsetMeters: segment.startMeters + properties.segmentDistance,
     lateralMeters: properties.pointDistance,
+    // Turf gives the index of the end vertex when that is the nearest point.
+    isPastEnd: heading !== null && properties.segmentIndex > 0,
     headingError: heading === null ? 0 : measureHeadingDifference(heading, segment.heading),
   };
 }
 
 /**
  * Returns every projection of `fix` onto the route that is close enough and agrees with its
- * heading. A route that overlaps itself gives one for each pass.
+ * heading. A route that overlaps itself gives one for each pass. `isDeviating` applies the
+ * nearer limit throughout, so that noise on a parallel street does not end a deviation.
  */
-export function findProjections(route, fix) {
+export function findProjections(route, fix, isDeviating = false) {
   const accuracyMarginMeters = fix.accuracyMeters * OFF_ROUTE_ACCURACY_FACTOR;
   const alignedLimitMeters = Math.max(OFF_ROUTE_METERS, accuracyMarginMeters);
   const divergingLimitMeters = Math.max(DIVERGING_METERS, accuracyMarginMeters);
   return findSegmentsNear(route, fix, alignedLimitMeters)
     .map((segment) => projectFix(segment, fix))
-    .filter(({ lateralMeters, headingError }) => {
-      const isDiverging = headingError > DIVERGING_DEGREES;
+    .filter(({ lateralMeters, headingError, isPastEnd }) => {
+      const isDiverging = isDeviating || isPastEnd || headingError > DIVERGING_DEGREES;
       const limitMeters = isDiverging ? divergingLimitMeters : alignedLimitMeters;
       return headingError < OPPOSING_DEGREES && lateralMeters <= limitMeters;
     });

@@ -31,6 +31,10 @@ export function createTracking() {
   };
 }
 
+export function isStationary({ speedMps }) {
+  return speedMps !== null && speedMps < STATIONARY_SPEED_MPS;
+}
+
 function getElapsedSeconds(previous, fix) {
   return (fix.timestampMs - previous.timestampMs) / 1000;
 }
@@ -73,8 +77,7 @@ function findContinuedOffset(match, projections, fix) {
   const errorMeters = measuredMeters - predictedMeters;
 
   // Progress never decreases, so noise at a red light would otherwise add up past the turn.
-  const isStationary = fix.speedMps !== null && fix.speedMps < STATIONARY_SPEED_MPS;
-  if (isStationary && errorMeters < STATIONARY_DRIFT_METERS) return match.offsetMeters;
+  if (isStationary(fix) && errorMeters < STATIONARY_DRIFT_METERS) return match.offsetMeters;
 
   const gain = elapsedSeconds * 1000 > SIGNAL_TIMEOUT_MS ? 1 : SMOOTHING_GAIN;
   return Math.max(match.offsetMeters, predictedMeters + errorMeters * gain);
@@ -103,7 +106,7 @@ function recordDeviation(tracking, projections, fix) {
 export function applyFix(route, tracking, fix) {
   if (!isUsableFix(tracking.lastFix, fix)) return tracking;
 
-  const projections = findProjections(route, fix);
+  const projections = findProjections(route, fix, tracking.deviationStartedAtMs !== null);
   if (!tracking.match && projections.length > 0) {
     return recordMatch(selectLikeliestOffset(projections, 0), fix);
   }
@@ -123,8 +126,7 @@ export function applyTick(route, tracking, nowMs) {
     ({ startMeters, endMeters }) =>
       match.offsetMeters >= startMeters - TUNNEL_APPROACH_METERS && match.offsetMeters < endMeters,
   );
-  const isStoppedOutside =
-    tunnel && match.offsetMeters < tunnel.startMeters && match.speedMps < STATIONARY_SPEED_MPS;
+  const isStoppedOutside = tunnel && match.offsetMeters < tunnel.startMeters && isStationary(match);
   if (!tunnel || isStoppedOutside) return tracking;
 
   const speedMps = Math.max(match.speedMps ?? 0, MIN_TUNNEL_SPEED_MPS);

@@ -90,6 +90,20 @@ describe('applyFix', () => {
     expect(applyFixes(rightTurnRoute, fixes, at500Meters).isOffRoute).toBe(true);
   });
 
+  it('leaves the route within 6 s of missing a turn', () => {
+    expect(applyFixes(rightTurnRoute, buildNorthboundFixes(0, 1060)).isOffRoute).toBe(true);
+  });
+
+  it('leaves the route on a parallel street whose fixes straddle the 50 m limit', () => {
+    const fixes = buildFixes(4, (count) => ({
+      north: 500 + count * 10,
+      east: count % 2 ? 55 : 40,
+      seconds: 50 + count,
+    }));
+
+    expect(applyFixes(rightTurnRoute, fixes, at500Meters).isOffRoute).toBe(true);
+  });
+
   it('leaves the route when the vehicle drives it in the opposite direction', () => {
     const fixes = buildFixes(4, (count) => ({
       north: 500 - count * 10,
