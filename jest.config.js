@@ -1,3 +1,6 @@
+// No airport is in this zone, so that a time shown in the phone's zone fails a test.
+process.env.TZ = 'Pacific/Auckland';
+
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,

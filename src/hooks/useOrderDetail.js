@@ -33,11 +33,7 @@ export function useOrderDetail(orderId) {
 
   return {
     query,
-    // Only the schedule's leave-by time is from the phone's position, and the reminder uses it.
-    order:
-      order?.status === 'assigned' && scheduledOrder
-        ? { ...order, recommendedDepartureAt: scheduledOrder.recommendedDepartureAt }
-        : order,
+    order,
     isUnavailable: query.error?.status === 404,
     wasUnassigned: lastChange?.kind === 'unassigned',
   };

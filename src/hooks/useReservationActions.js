@@ -77,7 +77,7 @@ export function useStartTrip(orderId) {
     },
     onSuccess(order) {
       cacheOrder(order);
-      replaceScheduledOrder(orderId, order);
+      replaceScheduledOrder(orderId, null);
       haptics.play('success');
     },
     onError(error) {

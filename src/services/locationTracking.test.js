@@ -1,4 +1,10 @@
-import { advanceTime, buildOrder, restartServices, startTestServices } from '../../testSupport';
+import {
+  advanceTime,
+  buildOffer,
+  buildOrder,
+  restartServices,
+  startTestServices,
+} from '../../testSupport';
 import { logOut } from './authentication';
 import { cacheOrder, getDriverState } from './driverState';
 import { driverStateQuery, goOffline, goOnline } from './onlineStatus';
@@ -77,7 +83,7 @@ describe('while online', () => {
     const { api, adapters } = await startOnline();
     await setIsForeground(adapters, false);
     await restartServices(adapters);
-    api.sendDriverEvent('offer', { id: 'offer-1' });
+    api.sendDriverEvent('offer', buildOffer());
 
     await adapters.location.runBackgroundTask();
 

@@ -22,8 +22,8 @@ function getReminderId(orderId) {
   return `reminder-${orderId}`;
 }
 
-function needsReminder({ status, holdReason, recommendedDepartureAt }) {
-  return status === 'assigned' && !holdReason && Boolean(recommendedDepartureAt);
+function needsReminder({ holdReason, recommendedDepartureAt }) {
+  return !holdReason && Boolean(recommendedDepartureAt);
 }
 
 async function updateReminder(order, scheduledIds) {

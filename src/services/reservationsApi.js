@@ -11,7 +11,7 @@ export function fetchOpenReservations(params) {
 }
 
 /**
- * @param {{ lat?: number, lng?: number, cursor?: string }} params
+ * @param {{ lat?: number, lng?: number }} params
  * @returns {Promise<Schemas['Page_OrderResponse_']>}
  */
 export function fetchSchedule(params) {

@@ -14,27 +14,25 @@ import { isSignedIn, sessionStore } from './session';
 
 // Leave-by times depend on the driver's position and on traffic.
 const REFETCH_INTERVAL_MS = 5 * 60_000;
-// The server takes a position in the request for the current one.
-const MAX_POSITION_AGE_MS = 30 * 60_000;
+// The server records the position in the request as the driver's current one.
+const MAX_POSITION_AGE_MS = 60_000;
 
 const changeEmitter = createEmitter();
 let stopObserver = null;
 let wasFetchedWithoutPosition = false;
 
-function fetchSchedulePage({ pageParam }) {
+function fetchScheduleFromPosition() {
   const position = positionStore.getState();
   const isCurrent = position && getServerTimeMs() - Date.parse(position.at) < MAX_POSITION_AGE_MS;
   wasFetchedWithoutPosition = !isCurrent;
-  return fetchSchedule({
-    cursor: pageParam,
-    ...(isCurrent && { lat: position.lat, lng: position.lng }),
-  });
+  return fetchSchedule(isCurrent ? { lat: position.lat, lng: position.lng } : {});
 }
 
+// The schedule is always one page. The query is an infinite one because `PagedList` shows it.
 export const scheduleQueryOptions = {
   ...cursorPagination,
   queryKey: queryKeys.schedule,
-  queryFn: fetchSchedulePage,
+  queryFn: fetchScheduleFromPosition,
 };
 
 /** The driver's cached orders by pick-up time, or undefined before the first fetch. */
@@ -70,8 +68,7 @@ function applyOrderEvent({ name, payload }) {
   const scheduledOrder = getScheduledOrders()?.find(({ id }) => id === orderId);
   const order = scheduledOrder && mergeOrderSummary(scheduledOrder, summary);
 
-  // The trip screens own the cache entry of an order in progress.
-  if (scheduledOrder?.status === 'assigned') {
+  if (order) {
     queryClient.setQueryData(orderKey, order);
     queryClient.invalidateQueries({ queryKey: orderKey });
   }
@@ -93,6 +90,8 @@ function restartObserver() {
 
 function refetchWithFirstPosition(position) {
   if (!position || !wasFetchedWithoutPosition) return;
+  // A refetch would join the first fetch, not replace it. The next fix tries again.
+  if (queryClient.isFetching({ queryKey: queryKeys.schedule })) return;
   wasFetchedWithoutPosition = false;
   refetchSchedule();
 }

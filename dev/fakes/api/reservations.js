@@ -4,7 +4,6 @@ import { buildOrder, findOrder } from './orders';
 const PAGE_SIZE = 20;
 const MS_PER_MINUTE = 60_000;
 const OVERLAP_MARGIN_MINUTES = 30;
-const SCHEDULED_STATUSES = ['assigned', 'en_route', 'arrived', 'on_board'];
 
 /** Adds `minutes` to an ISO 8601 timestamp, and keeps its offset. */
 export function addMinutes(timestamp, minutes) {
@@ -61,9 +60,9 @@ export function createReservationsState() {
 
 const getPickupMs = (order) => Date.parse(order.scheduledPickupAt);
 
-function listOrders(state, statuses) {
+function listOrders(state, status) {
   return state.orders
-    .filter(({ type, status }) => type === 'reservation' && statuses.includes(status))
+    .filter((order) => order.type === 'reservation' && order.status === status)
     .sort((first, second) => getPickupMs(first) - getPickupMs(second));
 }
 
@@ -76,7 +75,7 @@ function buildPage(items, cursor) {
 }
 
 function listOpenReservations({ state, query }) {
-  const orders = listOrders(state, ['open'])
+  const orders = listOrders(state, 'open')
     .filter((order) => !query.date || order.scheduledPickupAt.startsWith(query.date))
     .filter((order) => !query.airport || order.airportCode === query.airport);
   return buildPage(orders, query.cursor);
@@ -92,7 +91,7 @@ function isOverlapping(...orders) {
 function reserveOrder({ state, params }) {
   const order = state.orders.find(({ id }) => id === params.orderId);
   if (!order) throw new FakeApiError(409, 'taken');
-  const conflictingOrder = listOrders(state, SCHEDULED_STATUSES).find((scheduledOrder) =>
+  const conflictingOrder = listOrders(state, 'assigned').find((scheduledOrder) =>
     isOverlapping(scheduledOrder, order),
   );
   if (conflictingOrder) throw new FakeApiError(409, 'reservation_overlap', { conflictingOrder });
@@ -111,8 +110,10 @@ export const reservationsHandlers = {
   'GET /airports': ({ state }) => buildPage(state.airports),
   'GET /notifications': ({ state, query }) => buildPage(state.notifications, query.cursor),
   'GET /reservations': listOpenReservations,
-  'GET /reservations/schedule': ({ state, query }) =>
-    buildPage(listOrders(state, SCHEDULED_STATUSES), query.cursor),
+  'GET /reservations/schedule': ({ state }) => ({
+    items: listOrders(state, 'assigned'),
+    nextCursor: null,
+  }),
   'POST /reservations/{orderId}/reserve': reserveOrder,
   'DELETE /reservations/{orderId}': cancelReservation,
 };

@@ -20,7 +20,6 @@ const TILES = {
   unassigned: { icon: 'remove-circle', tone: 'error' },
   cancelled: { icon: 'close-circle', tone: 'error' },
   conflict_found: { icon: 'warning', tone: 'warning' },
-  conflict_cleared: { icon: 'checkmark-circle', tone: 'success' },
 };
 
 /** `change` is the payload of an order event. */

@@ -17,9 +17,9 @@ import { ReservationStatus } from './ReservationStatus';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
-function isUpcoming({ status, holdReason, scheduledPickupAt }, nowMs) {
+function isUpcoming({ holdReason, scheduledPickupAt }, nowMs) {
   // A held order stays on the schedule past its time, where it would hide the next real trip.
-  return status === 'assigned' && (!holdReason || Date.parse(scheduledPickupAt) > nowMs);
+  return !holdReason || Date.parse(scheduledPickupAt) > nowMs;
 }
 
 /** Home's next reservation with its label, or nothing when the driver has none. */

@@ -11,14 +11,11 @@ import { LeaveByTime } from './LeaveByTime';
 /** The last row of a reserved order's card: its hold, conflict and flight, and when to leave. */
 export function ReservationStatus({ order }) {
   const { t } = useTranslation();
-  const { status, holdReason, hasConflict, flight } = order;
+  const { holdReason, hasConflict, flight } = order;
   return (
     <>
       <Divider style={styles.divider} />
       <Row accessible style={styles.row}>
-        {status === 'assigned' ? null : (
-          <Pill tone="success" icon="navigate" label={t('order.marks.inProgress')} />
-        )}
         {holdReason ? <Pill tone="error" icon="pause" label={t('order.marks.held')} /> : null}
         {hasConflict ? (
           <Pill tone="warning" icon="warning" label={t('order.marks.conflict')} />

@@ -16,7 +16,6 @@ import { StartTripButton } from './StartTripButton';
 function ScheduledOrderAction({ order }) {
   const { t } = useTranslation();
   if (useIsStartable(order)) return <StartTripButton order={order} size="small" />;
-  if (order.status !== 'assigned') return null;
   return (
     <CancelReservationButton
       order={order}
