@@ -4,6 +4,7 @@ import { io } from 'socket.io-client';
 import App from '../App';
 import { startServices } from '../src/services/startServices';
 import { createFakes } from './fakes';
+import { FakeNotificationBanner } from './fakes/FakeNotificationBanner';
 import { startRouteDriving } from './fakes/routeDriving';
 
 const fakes = createFakes();
@@ -13,4 +14,4 @@ const adapters = { ...fakes, createSocket: io };
 globalThis.landsideFakes = { ...fakes, routeDriving: startRouteDriving(fakes.location) };
 
 startServices(adapters);
-registerRootComponent(() => <App adapters={adapters} />);
+registerRootComponent(() => <><App adapters={adapters} /><FakeNotificationBanner fakes={fakes} /></>);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createEmitter } from '../../src/utils/createEmitter';
+import { createStore } from '../../src/utils/createStore';
 
 const LAUNCH_DATA_KEY = 'fake.push.launchData';
 // A longer delay overflows `setTimeout`, which then fires at once.
@@ -11,6 +12,12 @@ export function createFakePush() {
   const events = createEmitter();
   const displayed = new Map();
   const scheduled = new Map();
+  const newestDisplayedStore = createStore(null);
+
+  function dismiss(id) {
+    displayed.delete(id);
+    if (newestDisplayedStore.getState()?.id === id) newestDisplayedStore.setState(null);
+  }
 
   function unschedule(id) {
     clearTimeout(scheduled.get(id)?.timer);
@@ -20,7 +27,7 @@ export function createFakePush() {
   function removeDisplayed(id) {
     const notification = displayed.get(id);
     if (!notification) throw new Error(`No displayed notification has id=${id}`);
-    displayed.delete(id);
+    dismiss(id);
     return notification;
   }
 
@@ -34,6 +41,7 @@ export function createFakePush() {
       // As on Android, a notification for a channel that does not exist is dropped.
       if (!fake.channelIds.includes(notification.channelId)) return;
       displayed.set(notification.id, notification);
+      newestDisplayedStore.setState(notification);
       fake.history.push(notification);
       events.emit({ type: 'delivered', data: notification.data });
     },
@@ -53,11 +61,11 @@ export function createFakePush() {
     listScheduledIds: async () => [...scheduled.keys()],
     async cancel(id) {
       unschedule(id);
-      displayed.delete(id);
+      dismiss(id);
     },
     async cancelAll() {
       [...scheduled.keys()].forEach(unschedule);
-      displayed.clear();
+      [...displayed.keys()].forEach(dismiss);
     },
     canScheduleExactly: async () => fake.hasAlarmPermission,
     async openAlarmSettings() {
@@ -68,6 +76,7 @@ export function createFakePush() {
     hasAlarmPermission: true,
     /** Every notification that has been displayed, oldest first. */
     history: [],
+    newestDisplayedStore,
     listDisplayed: () => [...displayed.values()],
     listScheduled: () => [...scheduled.values()].map(({ notification }) => notification),
     tap: (id) => Promise.all(events.emit({ type: 'tapped', data: removeDisplayed(id).data })),

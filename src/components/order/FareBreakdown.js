@@ -28,7 +28,7 @@ export function FareBreakdown({ order }) {
   const { t } = useTranslation();
   const percent = order.fare.commissionRateBps / BASIS_POINTS_PER_PERCENT;
   return (
-    <Card variant="highlight">
+    <Card testID="fare-breakdown" variant="highlight">
       {listLines(order).map(([labelKey, cents]) => (
         <AmountRow
           key={labelKey}
