@@ -5,11 +5,7 @@ import * as Location from 'expo-location';
 
 import { permissions } from './permissions';
 
-jest.mock('@notifee/react-native', () => ({
-  __esModule: true,
-  default: { getNotificationSettings: jest.fn(), requestPermission: jest.fn() },
-  AuthorizationStatus: { NOT_DETERMINED: -1, DENIED: 0, AUTHORIZED: 1, PROVISIONAL: 2 },
-}));
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('expo-audio', () => ({ requestRecordingPermissionsAsync: jest.fn() }));
 jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
 jest.mock('expo-location', () => ({

@@ -30,10 +30,20 @@ export function canReadLocation(permissions) {
   return permissions?.location === 'granted' && permissions.isLocationServiceEnabled;
 }
 
+/** The navigator waits for the first read, so one library's failure must not reject it. */
+async function readStatus(name) {
+  try {
+    return await getAdapters().permissions.getStatus(name);
+  } catch (error) {
+    reportError(error);
+    return permissionsStore.getState()?.[name] ?? 'undetermined';
+  }
+}
+
 async function refreshPermissions() {
   const { permissions } = getAdapters();
   const statusEntries = await Promise.all(
-    PERMISSION_NAMES.map(async (name) => [name, await permissions.getStatus(name)]),
+    PERMISSION_NAMES.map(async (name) => [name, await readStatus(name)]),
   );
   permissionsStore.setState({
     ...Object.fromEntries(statusEntries),

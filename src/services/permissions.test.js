@@ -22,6 +22,18 @@ test('keeps hasPrompted after logout and a restart', async () => {
   expect(permissionsStore.getState().hasPrompted).toBe(true);
 });
 
+test('keeps the last status when a read fails', async () => {
+  const { adapters } = await startTestServices();
+  adapters.crashReporter.recordError = jest.fn();
+  adapters.permissions.getStatus = () => Promise.reject(new Error('Native module failed'));
+  adapters.appState.setIsForeground(false);
+
+  adapters.appState.setIsForeground(true);
+  await advanceTime();
+
+  expect(permissionsStore.getState().location).toBe('granted');
+});
+
 describe('resolvePermission', () => {
   test('prompts for a permission that was never requested', async () => {
     const { adapters } = await startTestServices({ permissions: { camera: 'undetermined' } });
