@@ -1,7 +1,15 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { fetchEarnings } from '../services/earningsApi';
 import { queryKeys } from '../services/queryKeys';
+import { cursorPagination } from '../utils/pagination';
 
 // Midnight and the release of a pending earning change the figures with no event.
 const REFETCH_INTERVAL_MS = 5 * 60 * 1000;
@@ -17,11 +25,19 @@ export function useEarningsSummary() {
 
 /** The ledger entries of the `period` that contains `date`, or of the current one. */
 export function useEarnings({ period, date }) {
+  const queryClient = useQueryClient();
+  // A tab stays mounted, and an operator's adjustment sends no event.
+  useFocusEffect(
+    useCallback(() => {
+      const filters = { queryKey: queryKeys.earnings, type: 'active', stale: true };
+      queryClient.refetchQueries(filters, { cancelRefetch: false });
+    }, [queryClient]),
+  );
   return useInfiniteQuery({
+    ...cursorPagination,
     queryKey: [...queryKeys.earnings, period, date],
     queryFn: ({ pageParam }) => fetchEarnings({ period, date, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
     // Earlier periods would fill the stored cache, which Android limits to 2 MB.
     meta: { isPersisted: !date },
   });

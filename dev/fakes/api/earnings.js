@@ -48,10 +48,38 @@ export function buildEarnings(overrides) {
   };
 }
 
+const STATEMENT = {
+  period: {
+    kind: 'month',
+    firstDay: '2027-03-01',
+    lastDay: '2027-03-31',
+    previousDate: '2027-02-28',
+    nextDate: null,
+  },
+  totals: {
+    tripCount: 1,
+    openingBalanceCents: 7500,
+    grossCents: 9100,
+    commissionCents: -1600,
+    adjustmentsCents: -500,
+    payoutsCents: -2000,
+    feesCents: 0,
+    refundsCents: 0,
+    closingBalanceCents: 12_500,
+    grossGstCents: 827,
+    commissionGstCents: 145,
+  },
+};
+
 export function createEarningsState() {
   return { earnings: buildEarnings() };
 }
 
 export const earningsHandlers = {
   'GET /earnings': ({ state }) => state.earnings,
+  'GET /statements': () => STATEMENT,
+  'GET /statements/document': ({ query }) => ({
+    name: 'Landside-statement-March-2027',
+    content: `${query.format} content`,
+  }),
 };
