@@ -1,6 +1,7 @@
 export { buildDocument } from '../dev/fakes/api/documents';
 export { buildDriver } from '../dev/fakes/api/driver';
 export { buildEarnings, buildLedgerEntry } from '../dev/fakes/api/earnings';
+export { buildPayout, buildPayoutMethod, createFakePayout } from '../dev/fakes/api/payouts';
 export { FakeApiError } from '../dev/fakes/api/errors';
 export { buildOffer } from '../dev/fakes/api/offers';
 export { buildFlight, buildOrder } from '../dev/fakes/api/orders';

@@ -3,6 +3,7 @@ import { createFakeAudioRecorder } from './audioRecorder';
 import { createFakeBackgroundTask } from './backgroundTask';
 import { createFakeCamera } from './camera';
 import { createFakeCrashReporter } from './crashReporter';
+import { createFakeFileSharing } from './fileSharing';
 import { createFakeHaptics } from './haptics';
 import { createFakeKeepAwake } from './keepAwake';
 import { createFakeLocation } from './location';
@@ -13,6 +14,7 @@ import { createFakePermissions } from './permissions';
 import { createFakePush } from './push';
 import { createFakeSecureStorage } from './secureStorage';
 import { createFakeSpeech } from './speech';
+import { createFakeWebForm } from './webForm';
 
 /** One fake for each native adapter. In each, the controls follow the adapter's own functions. */
 export function createFakes() {
@@ -22,6 +24,7 @@ export function createFakes() {
     audioRecorder: createFakeAudioRecorder(),
     camera: createFakeCamera(),
     crashReporter: createFakeCrashReporter(),
+    fileSharing: createFakeFileSharing(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     location: createFakeLocation(),
@@ -32,5 +35,6 @@ export function createFakes() {
     push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
     speech: createFakeSpeech(),
+    webForm: createFakeWebForm(),
   };
 }

@@ -5,6 +5,7 @@ import { audioRecorder } from './audioRecorder';
 import { backgroundTask } from './backgroundTask';
 import { camera } from './camera';
 import { crashReporter } from './crashReporter';
+import { fileSharing } from './fileSharing';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { location } from './location';
@@ -15,6 +16,7 @@ import { permissions } from './permissions';
 import { push } from './push';
 import { secureStorage } from './secureStorage';
 import { speech } from './speech';
+import { webForm } from './webForm';
 
 export const adapters = {
   appState,
@@ -23,6 +25,7 @@ export const adapters = {
   camera,
   crashReporter,
   createSocket: io,
+  fileSharing,
   haptics,
   keepAwake,
   location,
@@ -33,4 +36,5 @@ export const adapters = {
   push,
   secureStorage,
   speech,
+  webForm,
 };

@@ -26,7 +26,11 @@ export function AddBankAccountScreen() {
   return (
     <AddMethodScreen kind="bank" form={form} mutation={mutation}>
       <TextField {...getFieldProps('accountName', 'bsb')} autoCapitalize="words" />
-      <TextField {...getFieldProps('bsb', 'accountNumber')} inputMode="numeric" placeholder="000-000" />
+      <TextField
+        {...getFieldProps('bsb', 'accountNumber')}
+        inputMode="numeric"
+        placeholder="000-000"
+      />
       <TextField
         {...getFieldProps('accountNumber', 'password')}
         hint={t('payouts.bank.accountNumberHint')}

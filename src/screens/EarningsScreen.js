@@ -32,7 +32,11 @@ export function EarningsScreen({ navigation }) {
       <PeriodTabs kinds={PERIOD_KINDS} selection={selection} onSelect={setSelection} />
       {query.isPending ? <Skeleton height={PERIOD_CARD_HEIGHT} /> : null}
       {earnings ? (
-        <PeriodCard earnings={earnings} isLoading={query.isPlaceholderData} onSelect={setSelection} />
+        <PeriodCard
+          earnings={earnings}
+          isLoading={query.isPlaceholderData}
+          onSelect={setSelection}
+        />
       ) : null}
       {summaryQuery.data?.hasEntries ? <BalanceCard summary={summaryQuery.data} /> : null}
     </>

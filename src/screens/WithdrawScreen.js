@@ -23,7 +23,11 @@ export function WithdrawScreen({ navigation }) {
 
   if (summaryQuery.data && methodsQuery.data?.items.length) {
     return (
-      <WithdrawForm summary={summaryQuery.data} methods={methodsQuery.data} withdrawal={withdrawal} />
+      <WithdrawForm
+        summary={summaryQuery.data}
+        methods={methodsQuery.data}
+        withdrawal={withdrawal}
+      />
     );
   }
   return (

@@ -5,6 +5,9 @@ export const queryKeys = {
   earnings: ['earnings'],
   notifications: ['notifications'],
   openReservations: ['openReservations'],
+  payoutMethods: ['payoutMethods'],
+  payouts: ['payouts'],
+  payout: (payoutId) => ['payouts', payoutId],
   order: (orderId) => ['order', orderId],
   schedule: ['schedule'],
 };

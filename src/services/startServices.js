@@ -19,6 +19,8 @@ import { startSchedule } from './schedule';
 import { startSession } from './session';
 import { startSocket } from './socket';
 import { startStageQueue } from './stageQueue';
+import { startStatements } from './statements';
+import { startWithdrawals } from './withdrawals';
 
 // Each function takes the adapters, subscribes to what it needs, and returns a stop function.
 const START_FUNCTIONS = [
@@ -28,6 +30,8 @@ const START_FUNCTIONS = [
   startDriverEvents,
   startCacheSync,
   startEarningsSync,
+  startWithdrawals,
+  startStatements,
   startStageQueue,
   startActiveOrder,
   startGuidance,

@@ -15,7 +15,9 @@ export const STATUS_STYLES = {
 export function formatTerms(terms, kind) {
   const { feeCents, arrivalEstimate } = terms.find((entry) => entry.kind === kind);
   return joinDetails([
-    feeCents ? i18n.t('payouts.fee', { amount: formatCurrency(feeCents) }) : i18n.t('payouts.noFee'),
+    feeCents
+      ? i18n.t('payouts.fee', { amount: formatCurrency(feeCents) })
+      : i18n.t('payouts.noFee'),
     i18n.t(`payouts.arrival.${arrivalEstimate}`),
   ]);
 }

@@ -56,7 +56,13 @@ function addMethod(state, kind) {
 function quotePayout({ state, body: { methodId, amountCents } }) {
   const method = state.payoutMethods.find(({ id }) => id === methodId);
   const { feeCents, arrivalEstimate } = state.payoutTerms.find(({ kind }) => kind === method.kind);
-  return { methodId, amountCents, feeCents, receivedCents: amountCents - feeCents, arrivalEstimate };
+  return {
+    methodId,
+    amountCents,
+    feeCents,
+    receivedCents: amountCents - feeCents,
+    arrivalEstimate,
+  };
 }
 
 export function createFakePayout({ state, body, headers }) {

@@ -8,6 +8,7 @@ import { createOrdersState, ordersHandlers } from './orders';
 import { createPasswordResetState, passwordResetHandlers } from './passwordReset';
 import { createReservationsState, reservationsHandlers } from './reservations';
 import { createTripsState, tripsHandlers } from './trips';
+import { createPayoutsState, payoutsHandlers } from './payouts';
 
 /** `'METHOD /path/{param}': ({ state, params, query, body, headers }) => responseBody`. */
 export const defaultHandlers = {
@@ -18,6 +19,7 @@ export const defaultHandlers = {
   ...eventsHandlers,
   ...offersHandlers,
   ...ordersHandlers,
+  ...payoutsHandlers,
   ...passwordResetHandlers,
   ...reservationsHandlers,
   ...tripsHandlers,
@@ -32,6 +34,7 @@ export function createInitialState() {
     ...createEventsState(),
     ...createOffersState(),
     ...createOrdersState(),
+    ...createPayoutsState(),
     ...createPasswordResetState(),
     ...createReservationsState(),
     ...createTripsState(),

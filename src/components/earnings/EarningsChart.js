@@ -104,7 +104,13 @@ export function EarningsChart({ kind, buckets, onSelect }) {
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', height: MAX_BAR_HEIGHT + 2 * LABEL_HEIGHT + spacing.md },
-  column: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
+  column: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
   bar: { alignSelf: 'stretch' },
   label: { minWidth: LABEL_WIDTH, height: LABEL_HEIGHT, fontSize: 12, pointerEvents: 'none' },
 });

@@ -20,7 +20,10 @@ export function LedgerEntryCard({ entry, nowMs }) {
   const isTrip = kind === 'earning' && order !== null;
   const orderTitle = order && formatOrderTitle(order);
   const details = isTrip
-    ? [order.flight?.number, order.cancellationReason && t(`earnings.entry.${order.cancellationReason}`)]
+    ? [
+        order.flight?.number,
+        order.cancellationReason && t(`earnings.entry.${order.cancellationReason}`),
+      ]
     : [orderTitle, entry.payoutMethodLabel];
   const isPending = kind === 'earning' && Date.parse(entry.availableAt) > nowMs;
 

@@ -112,5 +112,9 @@ export function WithdrawForm({ summary, methods: { items, terms }, withdrawal })
 const styles = StyleSheet.create({
   label: { marginTop: 0 },
   options: { gap: spacing.md },
-  addButton: { alignSelf: 'flex-start', marginVertical: -spacing.sm, paddingHorizontal: spacing.xs },
+  addButton: {
+    alignSelf: 'flex-start',
+    marginVertical: -spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
 });
