@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createAxios, isAxiosError, isCancel } from 'axios';
 
 import { API_URL, REQUEST_TIMEOUT_MS } from '../config/api';
 import { shareInFlight } from '../utils/shareInFlight';
@@ -12,7 +12,7 @@ import { endSession, getSessionNumber, isSignedIn, SESSION_END_CODES } from './s
  * Resolves to the response body and rejects with an `ApiError`. A request carries the access
  * token unless its config has `isPublic: true`.
  */
-export const apiClient = axios.create({ baseURL: API_URL, timeout: REQUEST_TIMEOUT_MS });
+export const apiClient = createAxios({ baseURL: API_URL, timeout: REQUEST_TIMEOUT_MS });
 
 /** Replaces the access token. A transient failure rejects and leaves the session as it is. */
 export const refreshTokens = shareInFlight(async () => {
@@ -45,7 +45,7 @@ function handleResponse(response) {
 }
 
 async function handleError(error) {
-  if (!axios.isAxiosError(error) || axios.isCancel(error)) throw error;
+  if (!isAxiosError(error) || isCancel(error)) throw error;
   if (error.response) readServerTime(error.response);
   const { config } = error;
   const apiError = normalizeApiError(error);
