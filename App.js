@@ -9,6 +9,7 @@ import { UiProvider } from './src/components/UiProvider';
 import { AdaptersContext } from './src/context/AdaptersContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { RecoveryScreen } from './src/screens/RecoveryScreen';
+import { discardRefetchableQueries } from './src/services/driverState';
 import { reportError } from './src/services/errorReporting';
 import { queryClient } from './src/services/queryClient';
 import { fontAssets } from './src/styles/fontAssets';
@@ -28,6 +29,7 @@ export default function App({ adapters }) {
               <StatusBar style="light" />
               <ErrorBoundary
                 onError={reportError}
+                onReset={discardRefetchableQueries}
                 fallbackRender={({ resetErrorBoundary }) => (
                   <RecoveryScreen cause="render_failed" onRetry={resetErrorBoundary} />
                 )}

@@ -111,6 +111,18 @@ describe('the recovery screen', () => {
     expect(getCurrentRoute().name).toBe('Home');
   });
 
+  test('discards a cached response that cannot be rendered', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const { api } = await renderApp({
+      arrange: ({ api }) => api.setHandler('GET /earnings', () => ({})),
+    });
+    api.setHandler('GET /earnings', () => ({ today: { totalCents: 7500, tripCount: 1 } }));
+
+    await pressTryAgain();
+
+    expect(screen.getByText('A$75.00')).toBeOnTheScreen();
+  });
+
   test('opens Home, not Sign-in, once the keychain is readable again', async () => {
     const { adapters } = await renderApp();
     adapters.crashReporter.recordError = jest.fn();

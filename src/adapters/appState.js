@@ -1,14 +1,13 @@
 import { AppState } from 'react-native';
 
 // iOS reports `inactive` behind a system prompt or Control Centre, while the app is still visible.
-const isVisibleState = (state) => state !== 'background';
-
 export const appState = {
-  isForeground: () => isVisibleState(AppState.currentState),
+  isForeground: () => AppState.currentState !== 'background',
+  /** Calls `listener(isForeground)`. */
   subscribe(listener) {
-    const subscription = AppState.addEventListener('change', (state) =>
-      listener(isVisibleState(state)),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'inactive') listener(state === 'active');
+    });
     return () => subscription.remove();
   },
 };

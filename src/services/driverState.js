@@ -39,6 +39,17 @@ export function cacheOrder(order) {
   }
 }
 
+/**
+ * A cached response can be the cause of a render error, and would then cause it at every launch.
+ * Offline, the cache is all that the driver has, so it stays. Tracking depends on the driver state.
+ */
+export function discardRefetchableQueries() {
+  if (connectionStore.getState() !== 'connected') return;
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => queryKey[0] !== queryKeys.driverState[0],
+  });
+}
+
 function applyDriverEvent({ name, payload }) {
   if (name === 'offer') updateDriverState({ offer: payload });
   if (name === 'offer_expired' && getDriverState().offer?.id === payload.id) {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { usePosition } from '../../hooks/usePosition';
@@ -9,12 +10,14 @@ const AUSTRALIA_CAMERA = { center: { lat: -27, lng: 134 }, zoom: 3 };
 /** The only part of Home that renders on every position. */
 export function HomeMap({ isFollowing, padding, onUserPan }) {
   const position = usePosition();
+  // Home stays mounted under Active Trip, where animating a second map would waste battery.
+  const isFocused = useIsFocused();
   const camera = position ? { center: position, zoom: SUBURB_ZOOM } : AUSTRALIA_CAMERA;
   return (
     <Map
-      camera={isFollowing ? camera : null}
+      camera={isFocused && isFollowing ? camera : null}
       padding={padding}
-      markers={position ? [{ id: 'driver', kind: 'driver', ...position }] : []}
+      markers={isFocused && position ? [{ id: 'driver', kind: 'driver', ...position }] : []}
       onUserPan={onUserPan}
       style={StyleSheet.absoluteFill}
     />
