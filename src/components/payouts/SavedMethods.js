@@ -25,7 +25,7 @@ function MethodFooter({ method, isDefault, onRemove }) {
       </Text>
       <Button
         variant="quiet"
-        label={t('payouts.methods.removeConfirm')}
+        label={t('payouts.methods.removeAction')}
         accessibilityLabel={t('payouts.methods.remove', { label: method.label })}
         onPress={onRemove}
       />

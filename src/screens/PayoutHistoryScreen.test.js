@@ -1,0 +1,36 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { advanceTime, buildPayout, navigateTo, pressButton, renderApp } from '../../testSupport';
+
+async function openHistory(payouts) {
+  const { api } = await renderApp({ arrange: ({ api }) => Object.assign(api.state, { payouts }) });
+  await navigateTo('PayoutHistory');
+  return api;
+}
+
+test('says so when there are no withdrawals', async () => {
+  await openHistory([]);
+
+  expect(screen.getByText('No withdrawals yet')).toBeOnTheScreen();
+});
+
+test('updates a status when its event arrives', async () => {
+  const payout = buildPayout();
+  const api = await openHistory([payout]);
+  payout.status = 'processing';
+
+  act(() => api.sendDriverEvent('payout_update', payout));
+  await advanceTime(50);
+
+  expect(screen.getByText('On its way')).toBeOnTheScreen();
+});
+
+test('a failed withdrawal shows its reason and the refund', async () => {
+  const failure = { failedAt: '2027-03-02T13:05:00+11:00', failureReason: 'Account closed' };
+  await openHistory([buildPayout({ status: 'failed', ...failure })]);
+
+  await pressButton(/Bank account/);
+
+  expect(screen.getByText('Account closed')).toBeOnTheScreen();
+  expect(screen.getByText('The full A$300.00 is back in your balance.')).toBeOnTheScreen();
+});
