@@ -10,8 +10,24 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 from landside.clock import get_current_time
 from landside.config import DatabaseSettings
 
-CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 10
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # A request that waits for a stalled transaction's lock gets a 503 before the app's timeout.
+    "lock_timeout": "10s",
+    # PostgreSQL releases the locks of a process whose host has vanished after 20 s, not 2 hours.
+    "tcp_keepalives_idle": 5,
+    "tcp_keepalives_interval": 5,
+    "tcp_keepalives_count": 3,
+}
+CONNECTION_OPTIONS = {
+    "connect_timeout": 3,
+    # With these three, a query fails within 10 s when the database's host has vanished.
+    "keepalives_idle": 3,
+    "keepalives_interval": 2,
+    "tcp_user_timeout": 7000,
+    "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
+}
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
@@ -54,5 +70,5 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         pool_pre_ping=True,
         # Parameters hold personal data, and would otherwise appear in logged exceptions.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args=CONNECTION_OPTIONS,
     )

@@ -1,7 +1,18 @@
 import logging
+import re
 
 import structlog
-from structlog.typing import Processor
+from structlog.typing import EventDict, Processor, WrappedLogger
+
+# PostgreSQL quotes a row's values after "DETAIL:", and Pydantic an input after "input_value=".
+QUOTED_DATA_PATTERN = re.compile(r"(DETAIL: |input_value=).*")
+
+
+def redact_quoted_data(_logger: WrappedLogger, _method_name: str, event: EventDict) -> EventDict:
+    for key in ("event", "error", "exception"):
+        if isinstance(event.get(key), str):
+            event[key] = QUOTED_DATA_PATTERN.sub(r"\1[redacted]", event[key])
+    return event
 
 
 def configure_logging(renderer: Processor, level: int = logging.INFO) -> None:
@@ -11,6 +22,7 @@ def configure_logging(renderer: Processor, level: int = logging.INFO) -> None:
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
         structlog.processors.format_exc_info,
+        redact_quoted_data,
     ]
     structlog.configure(
         processors=[*processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],

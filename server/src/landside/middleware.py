@@ -3,12 +3,17 @@ from uuid import uuid4
 
 import structlog
 from starlette.datastructures import MutableHeaders
+from starlette.responses import JSONResponse
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from landside.clock import get_current_time
 
 SERVER_TIME_HEADER = "X-Server-Time"
 REQUEST_ID_HEADER = "X-Request-Id"
+INTERNAL_ERROR_BODY = {
+    "code": "internal_error",
+    "message": "the log has details under X-Request-Id",
+}
 
 logger = structlog.get_logger()
 
@@ -26,9 +31,12 @@ class RequestMetadataMiddleware:
 
         request_id = uuid4().hex
         start_time = time.perf_counter()
+        has_response_started = False
 
         async def send_with_metadata(message: Message) -> None:
+            nonlocal has_response_started
             if message["type"] == "http.response.start":
+                has_response_started = True
                 headers = MutableHeaders(scope=message)
                 headers[REQUEST_ID_HEADER] = request_id
                 headers[SERVER_TIME_HEADER] = get_current_time().isoformat(timespec="milliseconds")
@@ -44,4 +52,11 @@ class RequestMetadataMiddleware:
             await send(message)
 
         with structlog.contextvars.bound_contextvars(request_id=request_id):
-            await self.app(scope, receive, send_with_metadata)
+            try:
+                await self.app(scope, receive, send_with_metadata)
+            except Exception:
+                # Uvicorn would log the exception, and answer, without the request id.
+                logger.exception("unhandled_exception")
+                if not has_response_started:
+                    response = JSONResponse(INTERNAL_ERROR_BODY, status_code=500)
+                    await response(scope, receive, send_with_metadata)

@@ -1,9 +1,11 @@
+import structlog
 from celery import Celery
 from sqlalchemy import func, select
 
 from landside.context import AppContext
 from landside.dispatch import tasks as dispatch
 from landside.documents import tasks as documents
+from landside.error_handlers import OUTAGE_ERRORS
 from landside.events import emails as event_emails
 from landside.events import tasks as events
 from landside.locations import tasks as locations
@@ -15,6 +17,8 @@ from landside.periodic import DEFAULT_QUEUE, PeriodicTask
 from landside.recordings import tasks as recordings
 from landside.reservations import tasks as reservations
 from landside.routing import tasks as routing
+
+BROKER_TIMEOUT_SECONDS = 10
 
 PERIODIC_TASKS: list[PeriodicTask] = [
     *card_settlement.PERIODIC_TASKS,
@@ -31,6 +35,8 @@ PERIODIC_TASKS: list[PeriodicTask] = [
     *routing.PERIODIC_TASKS,
 ]
 
+logger = structlog.get_logger()
+
 
 def run_exclusively(task: PeriodicTask, context: AppContext) -> None:
     """Skip this run if any worker is running the task, so that a slow task takes one thread."""
@@ -42,7 +48,10 @@ def run_exclusively(task: PeriodicTask, context: AppContext) -> None:
 def register_task(worker: Celery, task: PeriodicTask, context: AppContext) -> None:
     @worker.task(name=task.name, shared=False)
     def run_task() -> None:
-        run_exclusively(task, context)
+        try:
+            run_exclusively(task, context)
+        except OUTAGE_ERRORS as error:
+            logger.warning("service_unavailable", task=task.name, error=repr(error))
 
     # A run that waits longer than its interval has been superseded by the next one.
     worker.add_periodic_task(
@@ -61,6 +70,8 @@ def create_worker(context: AppContext) -> Celery:
         worker_enable_remote_control=False,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
+        # Without a timeout, a broker that vanishes without closing its connections blocks for ever.
+        broker_transport_options={"socket_timeout": BROKER_TIMEOUT_SECONDS},
         beat_scheduler="celery.beat:Scheduler",
     )
     for task in PERIODIC_TASKS:

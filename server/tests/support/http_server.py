@@ -6,11 +6,11 @@ import uvicorn
 
 
 @contextmanager
-def serve_app(app):
-    """Serve an ASGI `app` on a free loopback port, and yield its URL."""
+def serve_app(app, port=0):
+    """Serve an ASGI `app` on a loopback `port`, by default a free one, and yield its URL."""
     server = uvicorn.Server(uvicorn.Config(app, log_config=None, ws="none", lifespan="off"))
     # The socket is listening already, so an early request waits in its backlog.
-    with socket.create_server(("127.0.0.1", 0)) as listener:
+    with socket.create_server(("127.0.0.1", port)) as listener:
         thread = Thread(target=server.run, args=([listener],))
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         thread.start()

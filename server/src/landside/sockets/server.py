@@ -1,12 +1,15 @@
 """The Socket.IO server, and the background loops that each API replica runs for it."""
 
 import asyncio
+import logging
 from collections.abc import Awaitable, Callable
 from datetime import datetime, timedelta
 
 import socketio
 import structlog
 from anyio import to_thread
+from redis.asyncio.retry import Retry
+from redis.backoff import ConstantBackoff
 from sqlalchemy import select
 
 from landside.auth.models import DriverSession, SessionEndReason
@@ -21,6 +24,7 @@ from landside.sockets.namespace import DriverNamespace
 MAX_MESSAGE_BYTES = 8 * 1024
 PING_INTERVAL_SECONDS = 15
 PING_TIMEOUT_SECONDS = 15
+RESUBSCRIBE_INTERVAL_SECONDS = 1
 FLUSH_INTERVAL_SECONDS = 0.1
 SESSION_CHECK_INTERVAL_SECONDS = 0.5
 # Covers a transaction that commits some time after it set `ended_at`, and clock skew.
@@ -58,9 +62,17 @@ class SocketServer:
             client_manager=socketio.AsyncRedisManager(
                 redis_url,
                 channel=get_channel_name(redis_url),
-                # The subscription is silent whenever there are no events.
-                redis_options={"socket_timeout": None, "socket_keepalive": True},
+                redis_options={
+                    # The subscription is silent whenever there are no events.
+                    "socket_timeout": None,
+                    "socket_keepalive": True,
+                    # The manager's own backoff grows to 60 seconds, which outlasts an offer.
+                    "retry": Retry(ConstantBackoff(RESUBSCRIBE_INTERVAL_SECONDS), retries=-1),
+                },
             ),
+            # Without these, each library adds a handler that writes plain text.
+            logger=logging.getLogger("socketio"),
+            engineio_logger=logging.getLogger("engineio"),
             # Long polling would need sticky sessions.
             transports=["websocket"],
             # The handshake's token is the only credential, so the origin proves nothing.
