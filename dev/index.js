@@ -14,4 +14,9 @@ const adapters = { ...fakes, createSocket: io };
 globalThis.landsideFakes = { ...fakes, routeDriving: startRouteDriving(fakes.location) };
 
 startServices(adapters);
-registerRootComponent(() => <><App adapters={adapters} /><FakeNotificationBanner fakes={fakes} /></>);
+registerRootComponent(() => (
+  <>
+    <App adapters={adapters} />
+    <FakeNotificationBanner fakes={fakes} />
+  </>
+));

@@ -5,6 +5,7 @@ import { useRefreshControl } from '../hooks/useRefreshControl';
 import { layout } from '../styles/layout';
 import { spacing } from '../styles/tokens';
 import { getErrorMessage } from '../utils/errorMessages';
+import { listItems } from '../utils/pagination';
 import { Banner } from './Banner';
 import { hasStaleData, QueryPlaceholder, StaleDataBanner } from './QueryView';
 import { SectionLabel } from './SectionLabel';
@@ -38,7 +39,7 @@ export function PagedList({
   onRefresh = () => query.refetch(),
 }) {
   const refreshControl = useRefreshControl(onRefresh);
-  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const items = listItems(query.data);
   const hasHeader = Boolean(header) || hasStaleData(query);
   const hasFooter = query.isFetchingNextPage || query.isFetchNextPageError;
 
