@@ -11,9 +11,10 @@ import redis
 from alembic import command
 from alembic.config import Config
 from psycopg import sql
-from sqlalchemy import make_url
+from sqlalchemy import Engine, make_url, text
 
 from landside.config import DatabaseSettings
+from landside.models import metadata
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
 
@@ -79,3 +80,11 @@ def create_temporary_database(database_url: str) -> Iterator[str]:
         yield temporary_url
     finally:
         drop_database(temporary_url)
+
+
+def delete_all_rows(engine: Engine) -> None:
+    with engine.begin() as connection:
+        # The replica role skips foreign keys and triggers. TRUNCATE takes 20 times as long.
+        connection.execute(text("SET LOCAL session_replication_role = replica"))
+        for table in metadata.tables.values():
+            connection.execute(table.delete())

@@ -1,15 +1,13 @@
 import pytest
 import time_machine
 from fastapi.testclient import TestClient
-from sqlalchemy import text
 
 from dev.adapters import create_fake_adapters
-from dev.databases import check_redis, create_temporary_database, replace_url_path
+from dev.databases import check_redis, create_temporary_database, delete_all_rows, replace_url_path
 from dev.settings import load_development_settings
 from landside.auth.passwords import password_context
 from landside.context import create_context
 from landside.main import create_app
-from landside.models import metadata
 from landside.operators.models import ApiKeyRole
 from tests.support.clock import START_TIME
 from tests.support.factories import Factory
@@ -62,19 +60,11 @@ def clock():
         yield traveller
 
 
-def delete_all_data(context):
-    context.redis.flushdb()
-    with context.engine.begin() as connection:
-        # The replica role skips foreign keys and triggers. TRUNCATE takes 20 times as long.
-        connection.execute(text("SET LOCAL session_replication_role = replica"))
-        for table in metadata.tables.values():
-            connection.execute(table.delete())
-
-
 @pytest.fixture
 def context(settings, clock, tmp_path):
     context = create_context(settings, create_fake_adapters(settings, tmp_path))
-    delete_all_data(context)
+    delete_all_rows(context.engine)
+    context.redis.flushdb()
     yield context
     context.close()
 

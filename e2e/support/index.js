@@ -1,0 +1,37 @@
+const { test: baseTest, expect } = require('@playwright/test');
+
+const backend = require('./backend');
+const phone = require('./phone');
+
+const test = baseTest.extend({
+  emptyDatabase: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured argument.
+    async ({}, use) => {
+      await backend.operator.post('/dev/reset');
+      await use();
+    },
+    { auto: true },
+  ],
+
+  // An uncaught exception in the app fails the test.
+  page: async ({ page }, use) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error));
+    await use(page);
+    expect(errors).toEqual([]);
+  },
+
+  /** A second phone, with its own storage. */
+  secondPage: async ({ browser }, use) => {
+    const context = await browser.newContext();
+    await use(await context.newPage());
+    await context.close();
+  },
+
+  /** An approved driver who has not signed in. */
+  driver: async ({ emptyDatabase }, use) => {
+    await use(await backend.createDriver());
+  },
+});
+
+module.exports = { ...backend, ...phone, expect, test };
