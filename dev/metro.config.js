@@ -3,5 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
+// An export inlines this variable, but Metro's cache key does not include it.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? '';
 
 module.exports = config;
