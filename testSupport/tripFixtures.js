@@ -1,11 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { buildOrder } from '../dev/fakes/api/orders';
 import { activeOrderStore } from '../src/services/activeOrder';
 import { ensureDriverState } from '../src/services/onlineStatus';
 import { enqueueNextStage } from '../src/services/stageQueue';
 import { buildPoint, buildRightTurnRoute, buildRoute } from './routeFixtures';
 import { advanceTime, startTestServices } from './testEnvironment';
+import { pressButton } from './userActions';
 
 const PICKUP_CORNER = { north: 1000, east: 1000 };
 
@@ -45,11 +44,10 @@ export async function advanceStage() {
   await advanceTime();
 }
 
-/** Presses each named button in turn, one second apart. */
+/** Presses each named button in turn, far enough apart not to count as a double tap. */
 export async function pressButtons(...names) {
   for (const name of names) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await advanceTime();
+    await pressButton(name);
     await advanceTime(1000);
   }
 }

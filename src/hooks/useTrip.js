@@ -8,7 +8,7 @@ import { useStore } from './useStore';
 
 /**
  * One trip as the driver has advanced it.
- * `interruptionReason` (held, cancelled or reassigned) is set when the trip must not continue.
+ * `interruptionReason` is set when the trip must not continue.
  * `settlementReason` is set instead when the passenger had boarded by then.
  */
 export function useTrip(orderId) {

@@ -1,27 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { advanceTime, getCurrentRoute, renderApp } from '../../testSupport';
+import {
+  advanceTime,
+  buildFlight,
+  getCurrentRoute,
+  pressButton,
+  renderApp,
+  sendOrderChange,
+} from '../../testSupport';
 import { arrangeTrip, pressButtons } from '../../testSupport/tripFixtures';
 
 const STAGE_BUTTONS = ['Arrived at pick-up', 'Passenger on board', 'Completed'];
-const FLIGHT = {
-  number: 'SQ237',
-  movement: 'arrival',
-  status: 'delayed',
-  delayMinutes: 30,
-  expectedAt: '2027-03-02T13:45:00+11:00',
-  updatedAt: '2027-03-02T12:55:00+11:00',
-};
+const FLIGHT = buildFlight({ status: 'delayed', delayMinutes: 30 });
 
 function renderTrip(orderOverrides, driverOverrides) {
   return renderApp({ arrange: arrangeTrip(orderOverrides, driverOverrides) });
-}
-
-async function changeOrder(api, changes) {
-  const order = Object.assign(api.state.orders[0], changes);
-  act(() => api.sendDriverEvent('order_update', { order, shouldNotify: false }));
-  await advanceTime(100);
 }
 
 describe('the stage button', () => {
@@ -36,10 +30,8 @@ describe('the stage button', () => {
   it('advances one stage on a double tap', async () => {
     const { api } = await renderTrip();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Arrived at pick-up' }));
-    await advanceTime(200);
-    fireEvent.press(screen.getByRole('button', { name: 'Passenger on board' }));
-    await advanceTime(200);
+    await pressButton('Arrived at pick-up');
+    await pressButton('Passenger on board');
 
     expect(api.state.orders[0].status).toBe('arrived');
   });
@@ -176,13 +168,27 @@ describe('recording', () => {
 
 describe('an order that changes during the trip', () => {
   it.each([
-    ['This trip is on hold', { status: 'assigned', holdReason: 'flight_diverted', flight: FLIGHT }],
-    ['This trip was cancelled', { status: 'cancelled', cancellationReason: 'operator' }],
-    ['This trip is no longer yours', { status: 'open' }],
-  ])('shows "%s"', async (expectedTitle, changes) => {
+    [
+      'This trip is on hold',
+      'held',
+      { status: 'assigned', holdReason: 'flight_diverted', flight: FLIGHT },
+    ],
+    [
+      'This trip was cancelled',
+      'cancelled',
+      { status: 'cancelled', cancellationReason: 'operator' },
+    ],
+    ['This trip is back on your schedule', 'hold_released', { status: 'assigned' }],
+    ['This trip is no longer yours', 'unassigned', { status: 'open' }],
+  ])('shows "%s"', async (expectedTitle, kind, changes) => {
     const { api } = await renderTrip();
 
-    await changeOrder(api, changes);
+    await sendOrderChange(
+      api,
+      kind,
+      { ...api.state.orders[0], ...changes },
+      { shouldNotify: false },
+    );
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });

@@ -4,7 +4,12 @@ import { formatCurrency } from '../../utils/formatters';
 import { Banner } from '../Banner';
 import { TripOutcome } from './TripOutcome';
 
-const ICONS = { held: 'pause-circle', cancelled: 'close-circle', reassigned: 'swap-horizontal' };
+const ICONS = {
+  held: 'pause-circle',
+  cancelled: 'close-circle',
+  released: 'calendar',
+  reassigned: 'swap-horizontal',
+};
 
 /** Replaces the trip when it was held, cancelled or reassigned before the passenger boarded. */
 export function TripInterruption({ reason, order }) {
