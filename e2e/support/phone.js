@@ -49,6 +49,13 @@ async function signIn(page, driver, options) {
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
+async function goOnline(page) {
+  await page.getByRole('switch', { name: 'Online' }).click();
+  await expect(page.getByRole('heading', { name: 'You’re online' })).toBeVisible();
+}
+
+const acceptOffer = (page) => page.getByRole('button', { name: 'Accept' }).click();
+
 /**
  * Returns `setIsReachable(boolean)`, which cuts or restores the page's HTTP and socket connections
  * to the API. The app itself still loads, as on a phone. Call this before opening the app.
@@ -76,4 +83,13 @@ async function captureScreenshot(page, name) {
   await page.screenshot({ path: path.join(PROJECT_ROOT, 'screenshots', width, `${name}.png`) });
 }
 
-module.exports = { captureScreenshot, interceptNetwork, openApp, openTab, signIn, submitSignIn };
+module.exports = {
+  acceptOffer,
+  goOnline,
+  captureScreenshot,
+  interceptNetwork,
+  openApp,
+  openTab,
+  signIn,
+  submitSignIn,
+};
