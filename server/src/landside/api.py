@@ -14,7 +14,6 @@ from landside.errors import InvalidFieldsError, ServiceUnavailableError, describ
 from landside.events import endpoints as events
 from landside.flights import endpoints as flights
 from landside.locations import endpoints as locations
-from landside.middleware import RequestMetadataMiddleware
 from landside.operators import endpoints as operators
 from landside.orders import endpoints as orders
 from landside.orders import operator_endpoints as operator_orders
@@ -77,7 +76,6 @@ def create_http_api() -> FastAPI:
             **describe_errors(InvalidFieldsError, ServiceUnavailableError),
         },
     )
-    api.add_middleware(RequestMetadataMiddleware)
     add_error_handlers(api)
     for router in ROUTERS:
         api.include_router(router)

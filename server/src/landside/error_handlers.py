@@ -52,6 +52,11 @@ def add_error_handlers(app: FastAPI) -> None:
         body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
         return JSONResponse(body, error.status_code, error.headers)
 
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        body = {"code": "internal_error", "message": "the log has details under X-Request-Id"}
+        return JSONResponse(body, HTTPStatus.INTERNAL_SERVER_ERROR)
+
     async def handle_outage(_request: Request, error: Exception) -> JSONResponse:
         logger.warning("service_unavailable", error=repr(error))
         return build_error_response(ServiceUnavailableError("PostgreSQL or Redis is unavailable"))

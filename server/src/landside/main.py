@@ -6,6 +6,7 @@ from starlette.types import ASGIApp
 from landside.api import create_http_api
 from landside.auth.passwords import MAX_CONCURRENT_HASHES
 from landside.context import AppContext
+from landside.middleware import RequestMetadataMiddleware
 from landside.sockets.server import SocketServer
 
 
@@ -14,4 +15,8 @@ def create_app(context: AppContext) -> ASGIApp:
     api.state.context = context
     api.state.hashing_semaphore = asyncio.Semaphore(MAX_CONCURRENT_HASHES)
     sockets = SocketServer(context)
-    return socketio.ASGIApp(sockets.server, api, on_startup=sockets.start, on_shutdown=sockets.stop)
+    # Wrapped from outside, so that it also sees the 413 and the 500 that FastAPI itself sends.
+    http_app = RequestMetadataMiddleware(api)
+    return socketio.ASGIApp(
+        sockets.server, http_app, on_startup=sockets.start, on_shutdown=sockets.stop
+    )

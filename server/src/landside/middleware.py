@@ -3,17 +3,12 @@ from uuid import uuid4
 
 import structlog
 from starlette.datastructures import MutableHeaders
-from starlette.responses import JSONResponse
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from landside.clock import get_current_time
 
 SERVER_TIME_HEADER = "X-Server-Time"
 REQUEST_ID_HEADER = "X-Request-Id"
-INTERNAL_ERROR_BODY = {
-    "code": "internal_error",
-    "message": "the log has details under X-Request-Id",
-}
 
 logger = structlog.get_logger()
 
@@ -31,12 +26,9 @@ class RequestMetadataMiddleware:
 
         request_id = uuid4().hex
         start_time = time.perf_counter()
-        has_response_started = False
 
         async def send_with_metadata(message: Message) -> None:
-            nonlocal has_response_started
             if message["type"] == "http.response.start":
-                has_response_started = True
                 headers = MutableHeaders(scope=message)
                 headers[REQUEST_ID_HEADER] = request_id
                 headers[SERVER_TIME_HEADER] = get_current_time().isoformat(timespec="milliseconds")
@@ -55,8 +47,5 @@ class RequestMetadataMiddleware:
             try:
                 await self.app(scope, receive, send_with_metadata)
             except Exception:
-                # Uvicorn would log the exception, and answer, without the request id.
+                # The API has sent a 500. Uvicorn would log the exception without the request id.
                 logger.exception("unhandled_exception")
-                if not has_response_started:
-                    response = JSONResponse(INTERNAL_ERROR_BODY, status_code=500)
-                    await response(scope, receive, send_with_metadata)

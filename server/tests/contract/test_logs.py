@@ -36,6 +36,12 @@ def test_request_is_logged_as_json_under_the_id_of_its_response(driver, read_log
     )
 
 
+def test_oversized_request_is_logged_once_with_its_413(driver, read_logs):
+    driver.put("/me/online", content=b" " * 100_000)
+
+    assert json.loads(read_logs())["status_code"] == 413
+
+
 def test_no_operation_logs_a_secret_or_personal_data(client, resources, read_logs):
     for operation in OPERATIONS:
         token = resources.tokens.get(operation.scheme)
@@ -63,6 +69,10 @@ def failed_response(context, driver, read_logs, monkeypatch):
 
     monkeypatch.setattr("landside.drivers.endpoints.get_driver", insert_duplicate)
     return driver.get("/me")
+
+
+def test_unexpected_error_returns_the_usual_error_body(failed_response):
+    assert (failed_response.status_code, failed_response.json()["code"]) == (500, "internal_error")
 
 
 def test_unexpected_error_is_logged_under_the_id_of_its_response(failed_response, read_logs):
