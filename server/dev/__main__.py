@@ -5,7 +5,7 @@ from threading import Thread
 
 import structlog
 import typer
-from celery.beat import Service
+from celery.beat import Scheduler, Service
 
 from dev.adapters import create_fake_adapters
 from dev.app import create_development_app
@@ -65,7 +65,8 @@ def run_api(port: int, host: str = "127.0.0.1", e2e: bool = False) -> None:
 def run_worker(e2e: bool = False) -> None:
     """Run the scheduler and a worker for every queue in one process."""
     context = create_development_context(load_entry_settings(is_e2e=e2e))
-    Thread(target=Service(create_worker(context)).start, daemon=True).start()
+    scheduler = Service(create_worker(context), scheduler_cls=Scheduler)
+    Thread(target=scheduler.start, daemon=True).start()
     serve_worker(context, [DEFAULT_QUEUE, TRAFFIC_QUEUE])
 
 

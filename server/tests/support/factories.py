@@ -28,7 +28,7 @@ CITY_STOP = {
 
 
 def build_terminal_payload(number):
-    point = {"lat": -37.67 - number / 1000, "lng": 144.85}
+    point = {"lat": round(-37.67 - number / 1000, 3), "lng": 144.85}
     return {
         "code": f"T{number}",
         "name": f"Terminal {number}",

@@ -61,6 +61,9 @@ class DriverNamespace(socketio.AsyncNamespace):
         self.buffered_fixes: list[Fix] = []
         self.thread_limiter = CapacityLimiter(THREAD_COUNT)
 
+    def is_connected(self, sid: str) -> bool:
+        return bool(self.server and self.server.manager.is_connected(sid, self.namespace))
+
     async def run_in_thread(self, function: Callable[[], ResultT]) -> ResultT:
         try:
             return await to_thread.run_sync(function, limiter=self.thread_limiter)
@@ -68,13 +71,16 @@ class DriverNamespace(socketio.AsyncNamespace):
             raise ServiceUnavailableError("PostgreSQL or Redis is unavailable") from None
 
     async def on_connect(self, sid: str, _environ: object, auth: object = None) -> None:
+        # The library also calls these two handlers for a client's event of the same name.
+        if sid in self.connections:
+            return
         try:
             identity, events = await self.run_in_thread(
                 partial(authenticate_socket, self.context, auth)
             )
         except ApiError as error:
             raise HandshakeRefusedError(error.code, error.build_body()) from None
-        if not self.rooms(sid):
+        if not self.is_connected(sid):
             # The socket closed while it was being authenticated.
             return
         connection = Connection(identity, str(identity.driver_session_id))
@@ -83,8 +89,9 @@ class DriverNamespace(socketio.AsyncNamespace):
         for event in events:
             await self.emit(event.name, event.payload, to=sid, ignore_queue=True)
 
-    async def on_disconnect(self, sid: str, _reason: object = None) -> None:
-        self.connections.pop(sid, None)
+    async def on_disconnect(self, sid: str, *_arguments: object) -> None:
+        if not self.is_connected(sid):
+            self.connections.pop(sid, None)
 
     async def on_location(self, sid: str, payload: object = None, *_extra: object) -> None:
         """Buffer the position. A malformed event, or one past the rate limit, is dropped."""
