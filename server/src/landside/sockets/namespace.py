@@ -61,9 +61,6 @@ class DriverNamespace(socketio.AsyncNamespace):
         self.buffered_fixes: list[Fix] = []
         self.thread_limiter = CapacityLimiter(THREAD_COUNT)
 
-    def is_connected(self, sid: str) -> bool:
-        return bool(self.server and self.server.manager.is_connected(sid, self.namespace))
-
     async def run_in_thread(self, function: Callable[[], ResultT]) -> ResultT:
         try:
             return await to_thread.run_sync(function, limiter=self.thread_limiter)
@@ -80,9 +77,6 @@ class DriverNamespace(socketio.AsyncNamespace):
             )
         except ApiError as error:
             raise HandshakeRefusedError(error.code, error.build_body()) from None
-        if not self.is_connected(sid):
-            # The socket closed while it was being authenticated.
-            return
         connection = Connection(identity, str(identity.driver_session_id))
         self.connections[sid] = connection
         await self.enter_room(sid, connection.session_key)
@@ -90,7 +84,7 @@ class DriverNamespace(socketio.AsyncNamespace):
             await self.emit(event.name, event.payload, to=sid, ignore_queue=True)
 
     async def on_disconnect(self, sid: str, *_arguments: object) -> None:
-        if not self.is_connected(sid):
+        if self.server and not self.server.manager.is_connected(sid, self.namespace):
             self.connections.pop(sid, None)
 
     async def on_location(self, sid: str, payload: object = None, *_extra: object) -> None:
