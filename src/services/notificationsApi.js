@@ -2,7 +2,7 @@ import { apiClient } from './apiClient';
 
 /**
  * @param {{ cursor?: string }} params
- * @returns {Promise<import('./schema').components['schemas']['Page_OrderEvent_']>}
+ * @returns {Promise<import('./schema').paths['/notifications']['get']['responses'][200]['content']['application/json']>}
  */
 export function fetchNotifications(params) {
   return apiClient.get('/notifications', { params });

@@ -47,6 +47,8 @@ const stageQueue = createUploadQueue({ key: 'stageQueue', version: 1, sendItem: 
 /** The unconfirmed `{ order, stage, occurredAt }` requests, oldest first. */
 export const stageRequestsStore = stageQueue.itemsStore;
 
+export const flushStageQueue = stageQueue.flush;
+
 /** Moves `order` to its next stage on the phone, and sends the request when it can. */
 export function enqueueNextStage(order) {
   const occurredAt = new Date(getServerTimeMs()).toISOString();
