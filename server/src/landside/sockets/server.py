@@ -8,8 +8,6 @@ from datetime import datetime, timedelta
 import socketio
 import structlog
 from anyio import to_thread
-from redis.asyncio.retry import Retry
-from redis.backoff import ConstantBackoff
 from sqlalchemy import select
 
 from landside.auth.models import DriverSession, SessionEndReason
@@ -17,14 +15,13 @@ from landside.auth.sessions import build_session_end_error
 from landside.clock import get_current_time
 from landside.context import AppContext
 from landside.error_handlers import OUTAGE_ERRORS
-from landside.events.publisher import get_channel_name
 from landside.locations.store import save_fixes
 from landside.sockets.namespace import DriverNamespace
+from landside.sockets.subscription import RedisSubscription
 
 MAX_MESSAGE_BYTES = 8 * 1024
 PING_INTERVAL_SECONDS = 15
 PING_TIMEOUT_SECONDS = 15
-RESUBSCRIBE_INTERVAL_SECONDS = 1
 FLUSH_INTERVAL_SECONDS = 0.1
 SESSION_CHECK_INTERVAL_SECONDS = 0.5
 # Covers a transaction that commits some time after it set `ended_at`, and clock skew.
@@ -54,22 +51,12 @@ def find_ended_sessions(context: AppContext, since: datetime) -> dict[str, Sessi
 
 class SocketServer:
     def __init__(self, context: AppContext) -> None:
-        redis_url = context.settings.redis_url
         self.context = context
         self.namespace = DriverNamespace(context)
+        self.subscription = RedisSubscription(context.settings.redis_url)
         self.server = socketio.AsyncServer(
             async_mode="asgi",
-            client_manager=socketio.AsyncRedisManager(
-                redis_url,
-                channel=get_channel_name(redis_url),
-                redis_options={
-                    # The subscription is silent whenever there are no events.
-                    "socket_timeout": None,
-                    "socket_keepalive": True,
-                    # The manager's own backoff grows to 60 seconds, which outlasts an offer.
-                    "retry": Retry(ConstantBackoff(RESUBSCRIBE_INTERVAL_SECONDS), retries=-1),
-                },
-            ),
+            client_manager=self.subscription,
             # Without these, each library adds a handler that writes plain text.
             logger=logging.getLogger("socketio"),
             engineio_logger=logging.getLogger("engineio"),
@@ -99,6 +86,7 @@ class SocketServer:
             task.cancel()
         await asyncio.gather(*self.tasks, return_exceptions=True)
         await self.server.shutdown()
+        await self.subscription.close()
 
     async def flush_fixes(self) -> None:
         """A batch that Redis refuses is dropped: each phone sends a newer position in seconds."""

@@ -1,0 +1,124 @@
+from threading import Event
+
+import pytest
+
+from landside.clock import get_current_time
+from landside.locations.store import save_fixes
+from landside.sockets import server
+from landside.sockets.connection import MAX_EVENTS_PER_WINDOW
+from tests.support.api_clients import NEAR_AIRPORT
+from tests.support.factories import PASSWORD
+
+
+@pytest.fixture
+def flushed(monkeypatch):
+    """Set once the replica has saved a batch of positions."""
+    event = Event()
+
+    def save_and_signal(redis, fixes):
+        save_fixes(redis, fixes)
+        event.set()
+
+    monkeypatch.setattr(server, "save_fixes", save_and_signal)
+    return event
+
+
+def replace_session(client, driver):
+    body = {"email": driver.email, "password": PASSWORD, "deviceId": "device-b"}
+    client.post("/auth/login", json=body).raise_for_status()
+
+
+def test_driver_online_over_the_socket_receives_an_offer(factory, driver, connect, flushed):
+    phone = connect(driver.token)
+    phone.call("online", {"online": True})
+    phone.emit("location", {**NEAR_AIRPORT, "at": get_current_time().isoformat()})
+    flushed.wait(10)
+
+    order = factory.create_order()
+
+    name, payload = phone.receive_event()
+    assert (name, payload["orderId"]) == ("offer", order["id"])
+
+
+def test_missed_event_is_delivered_on_connect(factory, driver, connect):
+    driver.go_online()
+    factory.create_order()
+
+    assert connect(driver.token).receive_event()[0] == "offer"
+
+
+@pytest.mark.parametrize("token", [None, 7, "not a token"])
+def test_handshake_without_a_valid_token_is_refused(connect, token):
+    assert connect(token).refusal_code == "invalid_token"
+
+
+def test_handshake_of_a_replaced_session_is_refused(client, driver, connect):
+    replace_session(client, driver)
+
+    assert connect(driver.token).refusal_code == "session_replaced"
+
+
+def test_login_on_another_replica_disconnects_the_first_phone(client, driver, connect):
+    phone = connect(driver.token)
+
+    replace_session(client, driver)
+
+    phone.wait_for_disconnect()
+    assert [name for name, _ in phone.events] == ["session_replaced"]
+
+
+def test_replaced_socket_receives_no_later_event(client, factory, operator, driver, connect):
+    order = factory.create_reservation(driver=driver)
+    phone = connect(driver.token)
+    replace_session(client, driver)
+
+    operator.post(f"/operator/orders/{order['id']}/cancel")
+
+    phone.wait_for_disconnect()
+    assert [name for name, _ in phone.events] == ["session_replaced"]
+
+
+def test_suspension_disconnects_with_its_code(operator, driver, connect):
+    phone = connect(driver.token)
+
+    operator.post(f"/operator/drivers/{driver.id}/suspend")
+
+    name, payload = phone.receive_event()
+    assert (name, payload["code"]) == ("session_ended", "account_suspended")
+
+
+@pytest.mark.parametrize(
+    "arguments",
+    [
+        ["location"],
+        ["location", "text", "extra"],
+        ["location", {"lat": 91, "lng": 0, "at": "2027-03-02T06:00:00Z"}],
+        ["location", {"lat": float("nan"), "lng": 0, "at": "2027-03-02T06:00:00Z"}],
+        ["online", {"online": "maybe"}],
+        ["unknown", {}],
+    ],
+)
+def test_malformed_event_leaves_the_connection_open(driver, connect, arguments):
+    phone = connect(driver.token)
+
+    phone.emit(*arguments)
+
+    assert phone.call("online", {"online": True}) == {"online": True}
+
+
+@pytest.mark.parametrize("name", ["connect", "disconnect"])
+def test_event_with_a_reserved_name_is_ignored(factory, driver, connect, name):
+    phone = connect(driver.token)
+
+    phone.emit(name, {}, {"token": factory.create_driver().token})
+
+    phone.call("online", {"online": True})
+    assert driver.get_json("/me/state")["online"] is True
+
+
+def test_event_past_the_rate_limit_is_refused(driver, connect):
+    phone = connect(driver.token)
+    for _ in range(MAX_EVENTS_PER_WINDOW):
+        phone.emit("location", {})
+
+    assert phone.call("online", {"online": True})["code"] == "rate_limited"
