@@ -49,7 +49,7 @@ test('a trip in Earnings opens its breakdown', async ({ page }) => {
 
   await page.getByRole('button', { name: /→/ }).first().click();
 
-  await expect(page.getByText('Net payout')).toBeVisible();
+  await expect(page.getByTestId('fare-breakdown')).toContainText('Net payout');
 });
 
 test('a bank withdrawal is paid when the operator confirms its batch', async ({ page }) => {

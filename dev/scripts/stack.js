@@ -20,11 +20,13 @@ function prepareServer(flags = '') {
 }
 
 /** Returns Valhalla, the API and the worker as commands for concurrently. */
-function buildServerCommands({ apiPort, routingPort, apiHost, flags = '' }) {
+function buildServerCommands({ apiUrl, apiPort, routingPort, apiHost, flags = '' }) {
   const trafficPath = path.join(PROJECT_ROOT, '.cache', `traffic-${routingPort}.tar`);
   const env = {
     ROUTING_URL: `http://127.0.0.1:${routingPort}`,
     TRAFFIC_EXTRACT_PATH: trafficPath,
+    // The API serves the fake gateway, whose card form the app opens at this address too.
+    CARD_GATEWAY_URL: `${apiUrl}/dev/card-gateway`,
   };
   return [
     {

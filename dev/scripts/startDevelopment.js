@@ -28,7 +28,12 @@ console.log(
     : `Open http://localhost:${metroPort} and sign in with a driver from dev/accounts.json.`,
 );
 runCommands([
-  ...buildServerCommands({ apiPort, routingPort, apiHost: isForDevice ? '0.0.0.0' : '127.0.0.1' }),
+  ...buildServerCommands({
+    apiUrl,
+    apiPort,
+    routingPort,
+    apiHost: isForDevice ? '0.0.0.0' : '127.0.0.1',
+  }),
   { name: 'simulator', command: `${SERVER_COMMAND} simulator http://127.0.0.1:${apiPort}` },
   {
     name: 'app',

@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from starlette.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp, Receive, Scope, Send
 
+from dev.card_gateway import create_card_gateway_app
 from dev.e2e_endpoints import e2e_router
 from landside.context import AppContext
 from landside.main import create_app
@@ -16,6 +17,7 @@ def create_development_app(context: AppContext, *, is_e2e: bool) -> ASGIApp:
     production_app = create_app(context)
     development_api = FastAPI(docs=None)
     development_api.state.context = context
+    development_api.mount(f"{DEVELOPMENT_PREFIX}/card-gateway", create_card_gateway_app())
     if is_e2e:
         development_api.include_router(e2e_router, prefix=DEVELOPMENT_PREFIX)
 

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.accounts import ACCOUNTS, DriverAccount
+from dev.seed_earnings import seed_history, seed_low_balance
 from dev.stops import AIRPORT_NAMES, TERMINALS, TIME_ZONE, format_terminal_name
 from landside.airports.models import Airport
 from landside.airports.schemas import AirportRequest, TerminalRequest
@@ -26,6 +27,7 @@ MEETING_INSTRUCTIONS = {
     "T4": "Meet beside the baggage office",
 }
 MAX_SEDAN_SEATS = 4
+EARNINGS_SEEDS = {"history": seed_history, "low_balance": seed_low_balance}
 
 hash_password_once = cache(hash_password)
 
@@ -73,6 +75,8 @@ def seed_driver(context: AppContext, session: Session, account: DriverAccount) -
     )
     session.add(driver)
     session.flush()
+    if account.earnings:
+        EARNINGS_SEEDS[account.earnings](session, context.settings, driver)
     return driver
 
 

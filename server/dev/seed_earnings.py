@@ -57,7 +57,9 @@ def create_trip(
     direction = generator.choice(list(Direction))
     is_from_airport = direction == Direction.FROM_AIRPORT
     terminal = generator.choice(list(AIRLINES_BY_TERMINAL))
-    airport = Stop(**build_airport_stop("MEL", terminal, "pickup" if is_from_airport else "dropoff"))
+    airport = Stop(
+        **build_airport_stop("MEL", terminal, "pickup" if is_from_airport else "dropoff")
+    )
     address = Stop(**generator.choice(ADDRESSES))
     pickup_at = completed_at - TRIP_DURATION
     order = Order(
