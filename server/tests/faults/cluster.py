@@ -11,7 +11,7 @@ from landside.context import create_context
 from landside.production import ProductionSettings
 from landside.storage.s3 import S3FileStorage
 from tests.faults.processes import (
-    LANDSIDE_PATH,
+    LANDSIDE_COMMAND,
     PostgresProcess,
     Process,
     RedisProcess,
@@ -50,7 +50,9 @@ class Cluster:
             ReplicaProcess(log_directory / f"api-{number}.log", environment) for number in (1, 2)
         ]
         self.worker, self.traffic_worker, self.beat = (
-            Process(log_directory / f"{name}.log", [LANDSIDE_PATH, name], environment=environment)
+            Process(
+                log_directory / f"{name}.log", [*LANDSIDE_COMMAND, name], environment=environment
+            )
             for name in ("worker", "traffic-worker", "beat")
         )
         self.landside_processes = [*self.replicas, self.worker, self.traffic_worker, self.beat]

@@ -19,7 +19,8 @@ from tests.support.ports import find_free_port
 WAIT_TIMEOUT_SECONDS = 90
 POLL_INTERVAL_SECONDS = 0.2
 CONNECTION_ERRORS = (httpx2.TransportError, psycopg.OperationalError, redis.RedisError)
-LANDSIDE_PATH = Path(sys.executable).with_name("landside")
+# `poetry -C server install` gives the script a relative shebang, so the interpreter is named.
+LANDSIDE_COMMAND = [sys.executable, Path(sys.executable).with_name("landside")]
 
 
 def wait_until(is_done, description):
@@ -146,7 +147,7 @@ class ReplicaProcess(Process):
         self.url = f"http://127.0.0.1:{self.port}"
         super().__init__(
             log_path,
-            [LANDSIDE_PATH, "api", "--port", self.port],
+            [*LANDSIDE_COMMAND, "api", "--port", self.port],
             check_ready=partial(check_url, f"{self.url}/health/ready"),
             environment=environment,
         )
