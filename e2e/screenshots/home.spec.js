@@ -22,8 +22,8 @@ async function createDriverWithReservation(account) {
     type: 'reservation',
     flight: { number: 'QF437', scheduledArrival: getTimeFromNow(240) },
   });
-  await (await createDriverClient(driver)).post(`/reservations/${order.id}/reserve`);
   await updateFlight(order, { estimatedArrival: getTimeFromNow(270), origin: 'Sydney' });
+  await (await createDriverClient(driver)).post(`/reservations/${order.id}/reserve`);
   return driver;
 }
 
@@ -31,7 +31,7 @@ async function captureOffer(page, name, overrides) {
   await signIn(page, await createDriver());
   await goOnline(page);
   await createOrder(overrides);
-  await expect(page.getByText('OpenStreetMap')).toBeVisible();
+  await expect(page.getByRole('timer', { name: /^1[0-8] / })).toBeVisible();
   await captureScreenshot(page, name);
 }
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActiveTripCard } from '../components/home/ActiveTripCard';
 import { HomeMap } from '../components/home/HomeMap';
+import { NoReservationCard } from '../components/home/NoReservationCard';
 import { OnlineStatusRow } from '../components/home/OnlineStatusRow';
 import { ReadinessWarnings } from '../components/home/ReadinessWarnings';
 import { TodayEarnings } from '../components/home/TodayEarnings';
@@ -56,7 +57,7 @@ export function HomeScreen() {
         <ScrollView bounces={false} contentContainerStyle={styles.sheetContent}>
           {activeOrder ? <ActiveTripCard order={activeOrder} /> : null}
           {driver ? <ReadinessWarnings driver={driver} /> : null}
-          {activeOrder ? null : <NextReservationCard />}
+          {activeOrder ? null : <NextReservationCard emptyContent={<NoReservationCard />} />}
         </ScrollView>
       </Sheet>
     </View>

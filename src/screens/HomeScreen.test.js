@@ -69,6 +69,14 @@ test.each([true, false])('with online=%s, keep-awake is in the same state', asyn
   expect(adapters.keepAwake.isActive()).toBe(online);
 });
 
+test('with no reservation, a card opens Reservations', async () => {
+  await renderApp();
+
+  await press(screen.getByText('No reservations ahead'));
+
+  expect(getCurrentRoute().name).toBe('Reservations');
+});
+
 describe('warnings', () => {
   test('are absent when nothing is wrong', async () => {
     await renderApp(withState({ online: true }));
@@ -94,6 +102,14 @@ describe('warnings', () => {
     await renderApp(withDriver({ licenceStatus: 'expiring', licenceExpiry: '2027-03-20' }));
 
     expect(screen.getByText('Your licence expires on 20 March 2027.')).toBeOnTheScreen();
+  });
+
+  test('open Ready for offers when there are several', async () => {
+    await renderApp({ permissions: { backgroundLocation: 'denied', notifications: 'denied' } });
+
+    await press(screen.getByText('See details'));
+
+    expect(getCurrentRoute().name).toBe('DispatchReadiness');
   });
 
   test('appear after 2 minutes online with no GPS signal', async () => {

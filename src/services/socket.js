@@ -13,7 +13,11 @@ import { endSession, isSignedIn, onSessionEnd, SESSION_END_CODES, sessionStore }
 /** `connecting` (the first attempt), `connected`, `reconnecting`, or `offline` (no network). */
 export const connectionStore = createStore('connecting');
 
+// A first attempt that takes longer is shown as `reconnecting`, without waiting for its timeout.
+const SLOW_CONNECTION_MS = 3000;
+
 let socket = null;
+let slowConnectionTimer = null;
 let retryTimer = null;
 let failureCount = 0;
 let hasNetwork = true;
@@ -68,6 +72,9 @@ function openSocket() {
     timeout: REQUEST_TIMEOUT_MS,
     auth: (callback) => callback({ token: getCredentials()?.accessToken }),
   });
+  slowConnectionTimer = setTimeout(() => {
+    if (connectionStore.getState() === 'connecting') connectionStore.setState('reconnecting');
+  }, SLOW_CONNECTION_MS);
   socket.on('connect', handleConnect);
   socket.on('connect_error', handleConnectError);
   socket.on('disconnect', scheduleRetry);
@@ -79,6 +86,7 @@ function openSocket() {
 }
 
 function closeSocket() {
+  clearTimeout(slowConnectionTimer);
   cancelRetry();
   socket?.off().disconnect();
   socket = null;

@@ -28,6 +28,18 @@ test('opens no socket in a background launch', async () => {
   expect(api.state.handshakeCount).toBe(0);
 });
 
+test('is reconnecting when the first attempt has had no answer for 3 seconds', async () => {
+  await startTestServices({
+    arrange: ({ api, adapters }) => {
+      adapters.createSocket = (url) => api.createSocket(url, { auth: () => {} });
+    },
+  });
+
+  await advanceTime(3000);
+
+  expect(connectionStore.getState()).toBe('reconnecting');
+});
+
 test('retries after 1, 2, 4, 8, 16, 30 and 30 seconds', async () => {
   const { api } = await startTestServices();
   jest.spyOn(Math, 'random').mockReturnValue(0);

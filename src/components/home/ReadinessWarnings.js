@@ -23,16 +23,20 @@ export function ReadinessWarnings({ driver }) {
   const failedChecks = useDispatchReadiness(driver).checks.filter((check) =>
     shouldShowOnHome(check, isOnline),
   );
+  if (failedChecks.length === 0) return null;
 
-  return failedChecks
-    .filter(({ severity }) => severity === failedChecks[0].severity)
-    .map(({ name, severity, result, values, fix }) => (
-      <Banner
-        key={name}
-        tone={SEVERITY_STYLES[severity].tone}
-        message={t(`home.warnings.${name}.${result}`, values)}
-        actionLabel={fix ? t(`readiness.fixes.${fix}`) : t('home.readinessDetails')}
-        onAction={() => (fix ? applyFix({ name, fix }) : navigate('DispatchReadiness'))}
-      />
-    ));
+  // Checks are sorted by severity. One banner holds them all, so that the map stays visible.
+  const [firstCheck] = failedChecks;
+  const shownChecks = failedChecks.filter(({ severity }) => severity === firstCheck.severity);
+  const hasSingleFix = shownChecks.length === 1 && firstCheck.fix;
+  return (
+    <Banner
+      tone={SEVERITY_STYLES[firstCheck.severity].tone}
+      message={shownChecks
+        .map(({ name, result, values }) => t(`home.warnings.${name}.${result}`, values))
+        .join(' ')}
+      actionLabel={t(hasSingleFix ? `readiness.fixes.${firstCheck.fix}` : 'home.readinessDetails')}
+      onAction={() => (hasSingleFix ? applyFix(firstCheck) : navigate('DispatchReadiness'))}
+    />
+  );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
 import { formatCurrency } from '../../utils/formatters';
@@ -8,16 +8,19 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { OfferCountdown } from './OfferCountdown';
 
+const MIN_HERO_WINDOW_WIDTH = 360;
+
 export function OfferHeader({ offer }) {
   const { t } = useTranslation();
   const { direction, fare } = offer.order;
+  const amountVariant = useWindowDimensions().width < MIN_HERO_WINDOW_WIDTH ? 'display' : 'hero';
   const hasExtras = fare.tollsCents > 0 || fare.airportFeeCents > 0;
   return (
     <>
       <Row isSpread>
         <View style={styles.payout}>
           <DirectionPill direction={direction} />
-          <Text variant="hero" isTabular numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant={amountVariant} isTabular numberOfLines={1} adjustsFontSizeToFit>
             {formatCurrency(fare.netCents)}
           </Text>
         </View>

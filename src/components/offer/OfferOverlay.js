@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -10,6 +10,9 @@ import { formatCurrency, formatDuration } from '../../utils/formatters';
 import { OrderMap } from '../order/OrderMap';
 import { formatStopTitles } from './OfferDetails';
 import { OfferSheet } from './OfferSheet';
+
+// On a small phone, or with large fonts, the sheet leaves too little room for a legible map.
+const MIN_MAP_HEIGHT = 120;
 
 /** A declined order is never offered again, so Android's back button must not answer an offer. */
 function useIgnoredBackButton() {
@@ -24,6 +27,7 @@ export function OfferOverlay({ offer, isAccepting, onAccept, onDecline }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [sheetHeight, setSheetHeight] = useState(0);
+  const mapHeight = useWindowDimensions().height - insets.top - sheetHeight;
   useOfferAlert();
   useIgnoredBackButton();
   useAnnouncement(
@@ -41,11 +45,13 @@ export function OfferOverlay({ offer, isAccepting, onAccept, onDecline }) {
       aria-label={t('offer.title')}
       style={[styles.overlay, { paddingTop: insets.top + spacing.sm }]}
     >
-      <OrderMap
-        order={offer.order}
-        padding={{ top: insets.top, bottom: sheetHeight }}
-        style={StyleSheet.absoluteFill}
-      />
+      {sheetHeight > 0 && mapHeight >= MIN_MAP_HEIGHT ? (
+        <OrderMap
+          order={offer.order}
+          padding={{ top: insets.top, bottom: sheetHeight }}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
       <OfferSheet
         offer={offer}
         isAccepting={isAccepting}

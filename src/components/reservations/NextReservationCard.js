@@ -22,13 +22,14 @@ function isUpcoming({ holdReason, scheduledPickupAt }, nowMs) {
   return !holdReason || Date.parse(scheduledPickupAt) > nowMs;
 }
 
-/** Home's next reservation with its label, or nothing when the driver has none. */
-export function NextReservationCard() {
+/** Home's next reservation with its label, or `emptyContent` when the driver has none. */
+export function NextReservationCard({ emptyContent }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const nowMs = useServerTime(CLOCK_INTERVAL_MS);
-  const order = useSchedule().orders.find((item) => isUpcoming(item, nowMs));
-  if (!order) return null;
+  const { query, orders } = useSchedule();
+  const order = orders.find((item) => isUpcoming(item, nowMs));
+  if (!order) return query.data ? emptyContent : null;
 
   const pickupDay = formatRelativeDay(order.scheduledPickupAt, nowMs);
   return (
