@@ -1,7 +1,9 @@
 const {
+  acceptOffer,
   createDriver,
   createOrder,
   expect,
+  goOnline,
   interceptNetwork,
   openTab,
   operator,
@@ -20,11 +22,11 @@ function listSpokenTexts(page) {
   return page.evaluate(() => globalThis.landsideFakes.speech.spokenTexts);
 }
 
-async function acceptOffer(page, driver) {
+async function startOfferedTrip(page, driver) {
   await signIn(page, driver);
-  await page.getByRole('switch', { name: 'Online' }).click();
+  await goOnline(page);
   const order = await createOrder();
-  await page.getByRole('button', { name: /^Accept/ }).click();
+  await acceptOffer(page);
   return order;
 }
 
@@ -35,7 +37,7 @@ async function driveToStop(page) {
 
 test('a guided trip leads from the offer to today’s total', async ({ page, driver }) => {
   test.slow();
-  await acceptOffer(page, driver);
+  await startOfferedTrip(page, driver);
   await setSpeedFactor(page, 6);
 
   await driveToStop(page);
@@ -51,7 +53,7 @@ test('a guided trip leads from the offer to today’s total', async ({ page, dri
 test('acceptance 11: logging out after a recorded trip leaves no location or recording indicator', async ({
   page,
 }) => {
-  const order = await acceptOffer(page, await createDriver({ recordingEnabled: true }));
+  const order = await startOfferedTrip(page, await createDriver({ recordingEnabled: true }));
   await pressButtons(page, 'Arrived at pick-up', 'Passenger on board');
   await expect(page.getByText('Recording', { exact: true }).last()).toBeVisible();
   await pressButtons(page, 'Completed', 'Done');

@@ -44,7 +44,7 @@ describe('directions', () => {
   });
 
   it.each([
-    ['Hook turn from the left lane', { isHookTurn: true }],
+    ['Hook turn: keep left', { isHookTurn: true }],
     ['Roundabout, exit 3', { type: 'roundabout', roundaboutExit: 3 }],
   ])('show "%s"', async (expectedText, maneuver) => {
     await renderWithPickupRoute(buildRouteWithTurn(maneuver));

@@ -193,6 +193,15 @@ describe('an order that changes during the trip', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  it('speaks a cancellation aloud', async () => {
+    const { api, adapters } = await renderTrip();
+    const order = { ...api.state.orders[0], status: 'cancelled' };
+
+    await sendOrderChange(api, 'cancelled', order, { shouldNotify: false });
+
+    expect(adapters.speech.spokenTexts.at(-1)).toBe('This trip was cancelled');
+  });
+
   it('says that dispatch settles a trip that was driven offline', async () => {
     const { api } = await renderTrip();
     act(() => api.setIsReachable(false));

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '../components/Card';
 import { FareBreakdown } from '../components/order/FareBreakdown';
 import { QueryPlaceholder } from '../components/QueryView';
+import { RouteTimeline } from '../components/RouteTimeline';
 import { Screen } from '../components/Screen';
 import { TripOutcome } from '../components/trip/TripOutcome';
 import { useTrip } from '../hooks/useTrip';
 import { formatCurrency } from '../utils/formatters';
+import { formatStopName } from '../utils/orderText';
 import { isNoShow } from '../utils/tripOutcome';
 
 export function TripSummaryScreen({ route }) {
@@ -39,6 +42,12 @@ export function TripSummaryScreen({ route }) {
       message={t(hasUnsentStages ? 'trip.summary.expected' : 'trip.summary.added')}
     >
       <FareBreakdown order={order} />
+      <Card>
+        <RouteTimeline
+          pickup={{ title: formatStopName(order, 'pickup') }}
+          dropoff={{ title: formatStopName(order, 'dropoff') }}
+        />
+      </Card>
     </TripOutcome>
   );
 }

@@ -33,13 +33,13 @@ function getRouteKey(order, leg) {
   return [ROUTE_KEY_PREFIX, order.id, leg, order[leg].lat, order[leg].lng];
 }
 
-function speak(text) {
+export function speakUnlessMuted(text) {
   if (!isMutedStore.getState()) getAdapters().speech.speak(text);
 }
 
 function announceFasterRoute(savedSeconds) {
   const message = i18n.t('guidance.fasterRoute', { count: Math.round(savedSeconds / 60) });
-  speak(message);
+  speakUnlessMuted(message);
   showToast(message);
 }
 
@@ -67,7 +67,7 @@ function startLeg(order, leg) {
     fetchRoute: (origin) => fetchRoute(order.id, { leg, ...origin }),
     getNowMs: getServerTimeMs,
     onChange: guidanceStore.setState,
-    onPrompt: (prompt) => speak(prompt.text),
+    onPrompt: (prompt) => speakUnlessMuted(prompt.text),
     onFasterRoute: announceFasterRoute,
     onRoute(response) {
       queryClient.setQueryData(routeKey, response);

@@ -5,7 +5,7 @@ import { apiClient } from './apiClient';
 /**
  * @param {string} orderId
  * @param {Schemas['StageRequest']} stageRequest
- * @returns {Promise<Schemas['Order']>}
+ * @returns {Promise<Schemas['OrderResponse']>}
  */
 export function postStage(orderId, stageRequest) {
   return apiClient.post(`/orders/${orderId}/stage`, stageRequest);
@@ -13,7 +13,7 @@ export function postStage(orderId, stageRequest) {
 
 /**
  * @param {string} orderId
- * @returns {Promise<Schemas['Order']>}
+ * @returns {Promise<Schemas['OrderResponse']>}
  */
 export function postNoShow(orderId) {
   return apiClient.post(`/orders/${orderId}/no-show`);

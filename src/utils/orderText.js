@@ -68,3 +68,12 @@ export function formatFlightCity({ origin, destination }) {
   if (origin) return i18n.t('flight.origin', { city: origin });
   return destination && i18n.t('flight.destination', { city: destination });
 }
+
+/** The address of the `pickup` or `dropoff`, or "Melbourne Airport, Terminal 1" at the airport. */
+export function formatStopName(order, stopKind) {
+  const airportStopKind = order.direction === 'from_airport' ? 'pickup' : 'dropoff';
+  if (stopKind !== airportStopKind) return formatStopAddress(order[stopKind]);
+  // A summary from the open list has codes, and no names.
+  const names = [order.airportName, order.terminalName].filter(Boolean);
+  return names.length > 0 ? names.join(', ') : formatAirportStop(order);
+}

@@ -18,7 +18,8 @@ export function ArrivalEstimate({ order }) {
   const progress = useGuidance((snapshot) => snapshot.progress);
   const nowMs = useServerTime(CLOCK_INTERVAL_MS);
   if (!progress || progress.hasArrived) {
-    return <Text variant="title">{t(`trip.headingTo.${order.status}`)}</Text>;
+    const stopKind = order.status === 'on_board' ? 'dropoff' : 'pickup';
+    return <Text variant="title">{t(`guidance.destination.${stopKind}`)}</Text>;
   }
 
   const { remainingMeters, remainingSeconds } = progress;

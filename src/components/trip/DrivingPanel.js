@@ -9,11 +9,11 @@ import { formatTime } from '../../utils/formatters';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { FlightStatusPill } from '../order/FlightStatusPill';
+import { PassengerSummary } from '../order/PassengerSummary';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { ArrivalEstimate } from './ArrivalEstimate';
-import { PassengerSummary } from './PassengerSummary';
 import { RecordingIndicator } from './RecordingIndicator';
 import { TripActions } from './TripActions';
 import { WaitingPill } from './WaitingTime';
@@ -67,7 +67,7 @@ function RecordingButton({ orderId }) {
 }
 
 /** The sheet's content on the way to `stopAddress`. It stays short, to leave room for the map. */
-export function DrivingPanel({ order, stopAddress }) {
+export function DrivingPanel({ order, stopAddress, isCompact }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const isOnBoard = order.status === 'on_board';
@@ -98,8 +98,8 @@ export function DrivingPanel({ order, stopAddress }) {
         </Row>
       </View>
       {isExpanded && isOnBoard ? <RecordingButton orderId={order.id} /> : null}
+      {isExpanded || !(isOnBoard || isCompact) ? <TripActions order={order} /> : null}
       {isExpanded ? <PassengerSummary order={order} /> : null}
-      {isExpanded || !isOnBoard ? <TripActions order={order} /> : null}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { colors, spacing } from '../../styles/tokens';
 import { Row } from '../Row';
 import { ManeuverIcon } from './ManeuverIcon';
 
-const ICON_SIZE = 28;
+const ICON_SIZE = 32;
 
 function getSide(modifier) {
   return modifier?.split('_').at(-1);
@@ -32,11 +32,11 @@ export function LaneGuide({ maneuver: { lanes, modifier } }) {
       {lanes.map((lane, index) => (
         <View key={index} style={[styles.lane, index > 0 && styles.divided]}>
           {listDirections(lane, modifier).map((direction) => (
-            <View key={direction} style={styles.arrow}>
+            <View key={direction} style={[styles.arrow, !lane.isValid && styles.unusable]}>
               <ManeuverIcon
                 maneuver={{ type: 'turn', modifier: direction }}
                 size={ICON_SIZE}
-                color={lane.isValid ? 'primaryLight' : 'muted'}
+                color={lane.isValid ? 'primaryLight' : 'textSecondary'}
               />
             </View>
           ))}
@@ -56,4 +56,5 @@ const styles = StyleSheet.create({
   lane: { flexShrink: 1, width: 52, height: ICON_SIZE, alignItems: 'center' },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.borderStrong },
   arrow: { position: 'absolute' },
+  unusable: { opacity: 0.55 },
 });

@@ -22,7 +22,7 @@ function MuteButton() {
 }
 
 /** The buttons over the map. They are on the right, the side nearest to the driver's seat. */
-export function MapControls({ isDriving, cameraMode, onCameraModeChange }) {
+export function MapControls({ isDriving, isCompact, cameraMode, onCameraModeChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFollowing = cameraMode === 'following';
@@ -34,7 +34,7 @@ export function MapControls({ isDriving, cameraMode, onCameraModeChange }) {
         label={t('trip.minimise')}
         onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
       />
-      <View style={styles.column}>
+      <View style={[styles.buttons, isCompact && styles.compactButtons]}>
         {isDriving ? <MuteButton /> : null}
         {isDriving || !isFollowing ? (
           <IconButton
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
   },
   // The bottom padding leaves the map's logo and attribution visible.
   drivingControls: { alignItems: 'flex-end', paddingBottom: spacing.xxl },
-  column: { gap: spacing.sm },
+  buttons: { gap: spacing.sm },
+  compactButtons: { flexDirection: 'row' },
 });

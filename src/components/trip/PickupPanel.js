@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/tokens';
 import { FlightStatusPill } from '../order/FlightStatusPill';
+import { PassengerSummary } from '../order/PassengerSummary';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { NoShowAction } from './NoShowAction';
-import { PassengerSummary } from './PassengerSummary';
 import { RecordingReminder } from './RecordingReminder';
 import { TripActions } from './TripActions';
 import { WaitingTime } from './WaitingTime';

@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { speakUnlessMuted } from '../../services/guidance';
 import { formatCurrency } from '../../utils/formatters';
 import { Banner } from '../Banner';
 import { TripOutcome } from './TripOutcome';
@@ -15,12 +17,16 @@ const ICONS = {
 export function TripInterruption({ reason, order }) {
   const { t } = useTranslation();
   const paidCents = reason === 'cancelled' ? order.fare.netCents : 0;
+  const title = t(`trip.interrupted.${reason}.title`);
+  // The driver is watching the road, and the directions have just stopped.
+  useEffect(() => speakUnlessMuted(title), [title]);
+
   return (
     <TripOutcome
       hasDispatchButton
       icon={ICONS[reason]}
       tone="warning"
-      title={t(`trip.interrupted.${reason}.title`)}
+      title={title}
       message={t(`trip.interrupted.${reason}.message`)}
     >
       {reason === 'held' ? (

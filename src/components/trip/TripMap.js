@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useGuidance } from '../../hooks/useGuidance';
 import { usePosition } from '../../hooks/usePosition';
+import { sizes } from '../../styles/tokens';
 import { buildRouteLines } from '../../utils/routeGeometry';
 import { Map } from '../map/Map';
 
@@ -32,6 +33,9 @@ export function TripMap({ stop, stopKind, cameraMode, viewport, onUserPan }) {
   const isLookingAhead = cameraMode !== 'overview' && Boolean(route && vehicle);
   const lookAheadPoints = isLookingAhead ? viewport.height * LOOK_AHEAD_RATIO : 0;
 
+  // A fitted view keeps its ends clear of the buttons over the map.
+  const sidePoints = isLookingAhead ? 0 : sizes.touchTarget;
+
   function getCamera() {
     if (cameraMode === 'manual') return null;
     if (!isLookingAhead) return { fitPoints: [stop, vehicle ?? stop, ...(lines[0]?.points ?? [])] };
@@ -49,7 +53,12 @@ export function TripMap({ stop, stopKind, cameraMode, viewport, onUserPan }) {
   return (
     <Map
       camera={getCamera()}
-      padding={{ top: viewport.top + lookAheadPoints, bottom: viewport.bottom }}
+      padding={{
+        top: viewport.top + lookAheadPoints,
+        bottom: viewport.bottom,
+        left: sidePoints,
+        right: sidePoints,
+      }}
       markers={markers}
       lines={lines}
       onUserPan={onUserPan}

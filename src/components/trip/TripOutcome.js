@@ -40,35 +40,32 @@ export function TripOutcome({ icon, tone, title, amount, message, hasDispatchBut
 
   return (
     <Screen footer={footer}>
-      <View style={styles.heading}>
-        <IconTile icon={icon} tone={tone} size={64} style={styles.icon} />
-        <View accessible role="heading" aria-label={heading} style={styles.title}>
-          <Text variant="title" isCentered>
-            {title}
-          </Text>
-          {amount ? (
-            <Text variant="hero" color="primaryLight" isTabular>
-              {amount}
+      <View style={styles.content}>
+        <View style={styles.heading}>
+          <IconTile icon={icon} tone={tone} size={64} style={styles.icon} />
+          <View accessible role="heading" aria-label={heading} style={styles.title}>
+            <Text variant="title" isCentered>
+              {title}
             </Text>
-          ) : null}
+            {amount ? (
+              <Text variant="hero" color="primaryLight" isTabular>
+                {amount}
+              </Text>
+            ) : null}
+          </View>
+          <Text color="textSecondary" isCentered>
+            {message}
+          </Text>
         </View>
-        <Text color="textSecondary" isCentered>
-          {message}
-        </Text>
+        {children}
       </View>
-      {children}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.lg,
-  },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  heading: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
   title: { alignItems: 'center' },
   icon: { marginBottom: spacing.md },
   dispatchButton: { marginBottom: spacing.xs },

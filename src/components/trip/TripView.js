@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { colors, spacing } from '../../styles/tokens';
-import { formatStopAddress } from '../../utils/orderText';
+import { formatStopName } from '../../utils/orderText';
 import { Banner } from '../Banner';
 import { Sheet } from '../Sheet';
 import { DrivingPanel } from './DrivingPanel';
@@ -15,10 +15,13 @@ import { PickupPanel } from './PickupPanel';
 import { StageButton } from './StageButton';
 import { TripMap } from './TripMap';
 
+const MIN_TALL_WINDOW_HEIGHT = 740;
+
 /** A trip in progress. Only leaf components subscribe to fixes and to the clock. */
 export function TripView({ order, needsSettlement }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const [cameraMode, setCameraMode] = useState('following');
   const [mapArea, setMapArea] = useState({ y: 0, height: 0 });
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -33,7 +36,7 @@ export function TripView({ order, needsSettlement }) {
 
   const isDriving = order.status !== 'arrived';
   const stopKind = order.status === 'on_board' ? 'dropoff' : 'pickup';
-  const stopAddress = formatStopAddress(order[stopKind]);
+  const stopAddress = formatStopName(order, stopKind);
   const Panel = isDriving ? DrivingPanel : PickupPanel;
 
   return (
@@ -51,6 +54,7 @@ export function TripView({ order, needsSettlement }) {
       <View style={styles.mapArea} onLayout={(event) => setMapArea(event.nativeEvent.layout)}>
         <MapControls
           isDriving={isDriving}
+          isCompact={isCompact}
           cameraMode={cameraMode}
           onCameraModeChange={setCameraMode}
         />
@@ -60,7 +64,7 @@ export function TripView({ order, needsSettlement }) {
         onLayout={(event) => setSheetHeight(event.nativeEvent.layout.height)}
       >
         <ScrollView key={order.status} bounces={false} contentContainerStyle={styles.panel}>
-          <Panel order={order} stopAddress={stopAddress} />
+          <Panel order={order} stopAddress={stopAddress} isCompact={isCompact} />
           {needsSettlement ? (
             <Banner
               tone="warning"
