@@ -29,7 +29,7 @@ def deliver_after(context, clock, delay=EMAIL_DELAY):
     return deliver_mail(context)
 
 
-def test_pickup_shift_mail_gives_both_times_in_the_airports_zone(context, clock, flight_feed, order):
+def test_pickup_shift_mail_gives_both_local_times(context, clock, flight_feed, order):
     update_flight(flight_feed, estimatedArrival=format_local_time("14:15"))
 
     [mail] = deliver_after(context, clock)

@@ -76,3 +76,5 @@ def connect(replica_port):
     yield connect_client
     for client in clients:
         client.websocket.close()
+        # close() leaves the descriptor open when the server has closed first.
+        client.websocket.shutdown()

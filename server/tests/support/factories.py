@@ -100,7 +100,7 @@ class Factory:
             "phone": "+61491570156",
             "status": DriverStatus.APPROVED,
             "vehicle": Vehicle("Lexus", "ES", "1AB2CD", seats),
-            "licence_expiry": date(2030, 1, 1),
+            "licence_expiry": date(2099, 1, 1),
             "time_zone": "Australia/Melbourne",
         }
         driver = Driver(**(attributes | overrides))
