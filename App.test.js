@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, getCurrentRoute, renderApp, restartApp } from './testSupport';
+import { advanceTime, getCurrentRoute, pressButton, renderApp, restartApp } from './testSupport';
 
 describe('launch', () => {
   test('opens Sign-in without a stored session', async () => {
@@ -76,12 +76,6 @@ describe('acceptance 10: after a sign-in on another device', () => {
 describe('the recovery screen', () => {
   afterEach(() => jest.restoreAllMocks());
 
-  async function pressTryAgain() {
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-    await advanceTime();
-    await advanceTime(50);
-  }
-
   async function renderWithFailingMap() {
     // React logs every error that a boundary catches.
     jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -106,7 +100,7 @@ describe('the recovery screen', () => {
     const { MapView } = await renderWithFailingMap();
     MapView.mockImplementation(() => null);
 
-    await pressTryAgain();
+    await pressButton('Try again');
 
     expect(getCurrentRoute().name).toBe('Home');
   });
@@ -118,7 +112,7 @@ describe('the recovery screen', () => {
     });
     api.setHandler('GET /earnings', () => ({ today: { totalCents: 7500, tripCount: 1 } }));
 
-    await pressTryAgain();
+    await pressButton('Try again');
 
     expect(screen.getByText('A$75.00')).toBeOnTheScreen();
   });
@@ -130,7 +124,7 @@ describe('the recovery screen', () => {
     await restartApp(adapters);
     adapters.secureStorage.setIsReadable(true);
 
-    await pressTryAgain();
+    await pressButton('Try again');
 
     expect(getCurrentRoute().name).toBe('Home');
   });

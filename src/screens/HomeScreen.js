@@ -19,6 +19,8 @@ import { useDriver } from '../hooks/useDriver';
 import { layout } from '../styles/layout';
 import { spacing } from '../styles/tokens';
 
+const MAP_CONTROLS_HEIGHT = 76;
+
 export function HomeScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -31,7 +33,7 @@ export function HomeScreen() {
     <View style={layout.fill}>
       <HomeMap
         isFollowing={isFollowing}
-        padding={{ top: insets.top, bottom: sheetHeight }}
+        padding={{ top: insets.top + MAP_CONTROLS_HEIGHT, bottom: sheetHeight }}
         onUserPan={() => setIsFollowing(false)}
       />
       <View style={[styles.mapControls, { paddingTop: insets.top + spacing.md }]}>

@@ -1,6 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, buildOrder, getCurrentRoute, renderApp, restartApp } from '../../testSupport';
+import {
+  advanceTime,
+  buildOrder,
+  getCurrentRoute,
+  pressButton,
+  pressRole,
+  renderApp,
+  restartApp,
+} from '../../testSupport';
 
 const getToggle = () => screen.getByRole('switch', { name: 'Online' });
 
@@ -9,16 +17,11 @@ const withDriver = (changes) => ({
   arrange: ({ api }) => Object.assign(api.state.driver, changes),
 });
 
-async function press(element) {
-  fireEvent.press(element);
-  await advanceTime(50);
-}
-
 describe('the online toggle', () => {
   test('takes the driver online', async () => {
     const { api } = await renderApp();
 
-    await press(getToggle());
+    await pressRole('switch', 'Online');
 
     expect(api.state.online).toBe(true);
   });
@@ -27,7 +30,7 @@ describe('the online toggle', () => {
     const { api } = await renderApp(withState({ online: true }));
     act(() => api.setIsReachable(false));
 
-    await press(getToggle());
+    await pressRole('switch', 'Online');
 
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   });
@@ -57,7 +60,7 @@ describe('the online toggle', () => {
     const { api } = await renderApp();
     api.state.driver.licenceStatus = 'expired';
 
-    await press(getToggle());
+    await pressRole('switch', 'Online');
 
     expect(screen.getByText(/^Your licence has expired/)).toBeOnTheScreen();
   });
@@ -72,7 +75,7 @@ test.each([true, false])('with online=%s, keep-awake is in the same state', asyn
 test('with no reservation, a card opens Reservations', async () => {
   await renderApp();
 
-  await press(screen.getByText('No reservations ahead'));
+  await pressButton(/No reservations ahead/);
 
   expect(getCurrentRoute().name).toBe('Reservations');
 });
@@ -87,7 +90,7 @@ describe('warnings', () => {
   test('link to system settings when location is denied', async () => {
     const { adapters } = await renderApp({ permissions: { location: 'denied' } });
 
-    await press(screen.getByText('Open settings'));
+    await pressButton(/Open settings/);
 
     expect(adapters.permissions.openSettingsCount).toBe(1);
   });
@@ -107,7 +110,7 @@ describe('warnings', () => {
   test('open Ready for offers when there are several', async () => {
     await renderApp({ permissions: { backgroundLocation: 'denied', notifications: 'denied' } });
 
-    await press(screen.getByText('See details'));
+    await pressButton(/See details/);
 
     expect(getCurrentRoute().name).toBe('DispatchReadiness');
   });
@@ -157,9 +160,9 @@ describe('with a trip in progress', () => {
 
   test('"Return to trip" reopens it from Home', async () => {
     await renderDuringTrip();
-    await press(screen.getByRole('button', { name: 'Back to Home' }));
+    await pressButton('Back to Home');
 
-    await press(screen.getByRole('button', { name: 'Return to trip' }));
+    await pressButton('Return to trip');
 
     expect(getCurrentRoute().name).toBe('ActiveTrip');
   });

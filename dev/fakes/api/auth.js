@@ -15,7 +15,7 @@ export function createAuthState() {
   };
 }
 
-export function getTokens(state) {
+function getTokens(state) {
   return { accessToken: `access-${state.accessTokenNumber}`, refreshToken: 'refresh' };
 }
 

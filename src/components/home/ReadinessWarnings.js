@@ -34,7 +34,7 @@ export function ReadinessWarnings({ driver }) {
       tone={SEVERITY_STYLES[firstCheck.severity].tone}
       message={shownChecks
         .map(({ name, result, values }) => t(`home.warnings.${name}.${result}`, values))
-        .join(' ')}
+        .join('\n')}
       actionLabel={t(hasSingleFix ? `readiness.fixes.${firstCheck.fix}` : 'home.readinessDetails')}
       onAction={() => (hasSingleFix ? applyFix(firstCheck) : navigate('DispatchReadiness'))}
     />

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -8,6 +8,7 @@ import {
   FakeApiError,
   getCurrentRoute,
   navigateTo,
+  pressButton,
   renderApp,
   restartApp,
 } from '../../../testSupport';
@@ -34,11 +35,6 @@ async function renderOffer(options) {
   const environment = await renderOnline(options);
   await sendOffer(environment.api);
   return environment;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(50);
 }
 
 describe('a new offer', () => {
