@@ -60,3 +60,13 @@ test('sends another code on request', async () => {
 
   expect(api.getRequests('POST /auth/password-reset/request')).toHaveLength(2);
 });
+
+test('asks before Back discards an email for which no code was requested', async () => {
+  await renderApp({ isSignedIn: false });
+  await pressButton('Set or reset your password');
+  await typeText('Email', 'driver.two@example.com');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EmailField } from '../components/auth/EmailField';
+import { DiscardChangesGuard } from '../components/DiscardChangesGuard';
 import { FormFooter } from '../components/FormFooter';
 import { Introduction } from '../components/Introduction';
 import { Screen } from '../components/Screen';
@@ -13,6 +14,7 @@ export function PasswordResetScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { mutateAsync: requestCode } = useRequestPasswordReset();
   const form = useForm({ defaultValues: { email: route.params.email } });
+  const { isDirty, isSubmitSuccessful } = form.formState;
   const submission = useFormSubmit(form, async (values) => {
     const email = values.email.trim();
     await requestCode({ email });
@@ -29,6 +31,7 @@ export function PasswordResetScreen({ navigation, route }) {
         message={t('auth.reset.requestMessage')}
       />
       <EmailField control={form.control} enterKeyHint="send" onSubmitEditing={submission.submit} />
+      <DiscardChangesGuard hasChanges={isDirty && !isSubmitSuccessful} />
     </Screen>
   );
 }

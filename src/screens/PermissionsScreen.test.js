@@ -52,7 +52,10 @@ test('acceptance 12: the next launch opens Home and requests nothing', async () 
 });
 
 test('requests notifications when the status is denied before the first prompt', async () => {
-  const { adapters } = await renderApp({ isFirstLaunch: true, permissions: { notifications: 'denied' } });
+  const { adapters } = await renderApp({
+    isFirstLaunch: true,
+    permissions: { notifications: 'denied' },
+  });
 
   await answerEveryStep(/^Allow/);
 
