@@ -52,6 +52,10 @@ export function OrderDetailScreen({ navigation, route }) {
   }
 
   const mainAction = selectMainAction(order, activeOrder);
+  // Once an order has ended, its pay comes first. An early cancellation has none to break down.
+  const hasEnded = order.status === 'completed' || order.status === 'cancelled';
+  const isUnpaid = order.status === 'cancelled' && order.fare.netCents === 0;
+  const breakdown = isUnpaid ? null : <FareBreakdown order={order} />;
   // The key resets scroll position and dialogs when a notification switches to another order.
   return (
     <Screen
@@ -60,16 +64,17 @@ export function OrderDetailScreen({ navigation, route }) {
       onRefresh={() => query.refetch()}
       footer={mainAction && <OrderMainAction action={mainAction} order={order} />}
     >
-      <Row style={styles.dayRow}>
+      <Row isSpread style={styles.dayRow}>
         <Text variant="secondary">{formatPickupDay(order)}</Text>
         <LeaveByTime order={order} />
       </Row>
       {hasStaleData(query) ? <StaleDataBanner query={query} /> : null}
       <OrderBanner order={order} wasUnassigned={wasUnassigned} />
+      {hasEnded ? breakdown : null}
       {order.flight ? <FlightCard flight={order.flight} /> : null}
       <OrderMap order={order} style={styles.map} />
       <ItineraryCard order={order} />
-      <FareBreakdown order={order} />
+      {hasEnded ? null : breakdown}
       {order.status === 'assigned' ? <ReservationOptions order={order} /> : null}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { combineSubscriptions } from '../utils/createEmitter';
-import { describeReminder } from '../utils/notificationText';
+import { describeEarlyReminder, describeReminder } from '../utils/notificationText';
 import { getAdapters } from './adapterRegistry';
 import { onDriverEvent, ORDER_EVENT_NAMES } from './driverEvents';
 import { reportError } from './errorReporting';
@@ -8,6 +8,8 @@ import { getScheduledOrders, onScheduleChange } from './schedule';
 import { getServerTimeMs } from './serverClock';
 
 const REMINDER_LEAD_MS = 10 * 60_000;
+// Before the pick-up: the time that a reminder has when the server knows no position.
+const EARLY_REMINDER_LEAD_MS = 80 * 60_000;
 // A leave-by time drifts with position and traffic. Without this margin, a reminder that has fired
 // would be scheduled again after each small drift.
 const MIN_NEW_REMINDER_DELAY_MS = 10 * 60_000;
@@ -26,15 +28,24 @@ function needsReminder({ holdReason, recommendedDepartureAt }) {
   return !holdReason && Boolean(recommendedDepartureAt);
 }
 
+/**
+ * Hours ahead, the leave-by time rests on a position that the driver will have left, and the app
+ * may not run again to correct it. The reminder then allows for a long drive and names no time.
+ */
+function planReminder(order) {
+  const timeMs = Date.parse(order.recommendedDepartureAt) - REMINDER_LEAD_MS;
+  const earlyTimeMs = Date.parse(order.scheduledPickupAt) - EARLY_REMINDER_LEAD_MS;
+  const isHoursAhead = getServerTimeMs() < Date.parse(order.startableFrom);
+  return isHoursAhead && earlyTimeMs < timeMs
+    ? { timeMs: earlyTimeMs, text: describeEarlyReminder(order) }
+    : { timeMs, text: describeReminder(order) };
+}
+
 async function updateReminder(order, scheduledIds) {
   const id = getReminderId(order.id);
-  const notification = {
-    ...describeReminder(order),
-    id,
-    channelId: 'reminders',
-    orderId: order.id,
-  };
-  const delayMs = Date.parse(order.recommendedDepartureAt) - REMINDER_LEAD_MS - getServerTimeMs();
+  const { timeMs, text } = planReminder(order);
+  const notification = { ...text, id, channelId: 'reminders', orderId: order.id };
+  const delayMs = timeMs - getServerTimeMs();
   const isScheduled = scheduledIds.includes(id);
 
   if (delayMs >= (isScheduled ? MIN_SCHEDULING_DELAY_MS : MIN_NEW_REMINDER_DELAY_MS)) {

@@ -56,6 +56,24 @@ describe('scheduling', () => {
     expect(listReminderTimes(adapters)).toEqual([Date.parse('2027-03-02T16:30:00+11:00')]);
   });
 
+  test('a short drive computed hours ahead gets an early reminder with no leave-by time', async () => {
+    const order = buildReservation({ recommendedDepartureAt: '2027-03-02T17:45:00+11:00' });
+
+    const { adapters } = await startWithOrders([order]);
+
+    expect(adapters.push.listScheduled()).toMatchObject([
+      { title: 'Pick-up at 6:00 pm', timestampMs: Date.parse('2027-03-02T16:40:00+11:00') },
+    ]);
+  });
+
+  test('a short drive computed within 3 hours of the pick-up is trusted', async () => {
+    const order = buildImminentReservation({ recommendedDepartureAt: '2027-03-02T14:30:00+11:00' });
+
+    const { adapters } = await startWithOrders([order]);
+
+    expect(listReminderTimes(adapters)).toEqual([Date.parse('2027-03-02T14:20:00+11:00')]);
+  });
+
   test('only the earliest 40 reservations have reminders', async () => {
     const orders = Array.from({ length: 41 }, (_, index) =>
       buildReservation({

@@ -21,6 +21,14 @@ export function describeReminder(order) {
   };
 }
 
+export function describeEarlyReminder(order) {
+  const values = getOrderTextValues(order);
+  return {
+    title: i18n.t('notifications.earlyReminder.title', values),
+    body: i18n.t('notifications.earlyReminder.body', values),
+  };
+}
+
 /** Takes the payload of an order event. A kind from a later server release reads as an edit. */
 export function describeOrderChange({ kind, order, previousPickupAt }) {
   const values = {

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useIsStartable } from '../../hooks/useIsStartable';
-import { formatCurrency } from '../../utils/formatters';
-import { getTimeTextValues } from '../../utils/orderText';
+import { formatCurrency, formatDate } from '../../utils/formatters';
 import { Button } from '../Button';
 import { ReserveButton } from '../reservations/ReserveButton';
 import { StartTripButton } from '../reservations/StartTripButton';
@@ -31,6 +30,9 @@ export function OrderMainAction({ action, order }) {
   }
   if (isStartable) return <StartTripButton order={order} />;
   return (
-    <Button isDisabled label={t('order.startableFrom', getTimeTextValues(order.startableFrom))} />
+    <Button
+      isDisabled
+      label={t('order.startableFrom', { time: formatDate(order.startableFrom, 'h:mm a ddd') })}
+    />
   );
 }

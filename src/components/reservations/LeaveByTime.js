@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatTime } from '../../utils/formatters';
@@ -7,8 +6,8 @@ import { Text } from '../Text';
 
 const CLOCK_INTERVAL_MS = 15_000;
 
-/** Sits at the end of a row. Shows nothing for an order that is held or not `assigned`. */
-export function LeaveByTime({ order }) {
+/** Shows nothing for an order that is held or not `assigned`. */
+export function LeaveByTime({ order, style }) {
   const { t } = useTranslation();
   const nowMs = useServerTime(CLOCK_INTERVAL_MS);
   const { recommendedDepartureAt, holdReason } = order;
@@ -21,13 +20,9 @@ export function LeaveByTime({ order }) {
       weight="bold"
       color={isDue ? 'warning' : 'text'}
       isTabular
-      style={styles.text}
+      style={style}
     >
       {t(isDue ? 'order.leaveNow' : 'order.leaveBy', { time: formatTime(recommendedDepartureAt) })}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { marginLeft: 'auto' },
-});

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { sizes, spacing } from '../../styles/tokens';
 import { formatCurrency, formatTime } from '../../utils/formatters';
@@ -11,10 +11,16 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+// In points at the default font size. Below it, the pill and the button take a row of their own.
+const MIN_WIDE_LAYOUT_WIDTH = 360;
+
 /** One order in a list. `action` is its button, and `children` go under it. */
 export function ReservationCard({ order, action, children }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
+  const directionPill = <DirectionPill direction={order.direction} />;
   const openOrder = () => navigate('OrderDetail', { orderId: order.id });
   const details = joinDetails([
     order.flight?.number,
@@ -37,7 +43,7 @@ export function ReservationCard({ order, action, children }) {
           <Text variant="heading" isTabular>
             {formatTime(order.scheduledPickupAt)}
           </Text>
-          <DirectionPill direction={order.direction} />
+          {isWide ? directionPill : null}
         </Row>
         <Text variant="heading" color="primaryLight" isTabular>
           {formatCurrency(order.fare.netCents)}
@@ -50,8 +56,14 @@ export function ReservationCard({ order, action, children }) {
           </Text>
           <Text variant="caption">{details}</Text>
         </Touchable>
-        {action}
+        {isWide ? action : null}
       </Row>
+      {isWide ? null : (
+        <Row isSpread>
+          {directionPill}
+          {action}
+        </Row>
+      )}
       {children}
     </Card>
   );

@@ -21,7 +21,7 @@ export function ReservationStatus({ order }) {
           <Pill tone="warning" icon="warning" label={t('order.marks.conflict')} />
         ) : null}
         {flight ? <FlightStatusPill flight={flight} /> : null}
-        <LeaveByTime order={order} />
+        <LeaveByTime order={order} style={styles.leaveByTime} />
       </Row>
     </>
   );
@@ -30,4 +30,5 @@ export function ReservationStatus({ order }) {
 const styles = StyleSheet.create({
   divider: { marginVertical: spacing.xs },
   row: { flexWrap: 'wrap' },
+  leaveByTime: { marginLeft: 'auto' },
 });

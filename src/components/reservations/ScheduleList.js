@@ -21,8 +21,7 @@ function ScheduledOrderAction({ order }) {
       order={order}
       label={t('common.cancel')}
       accessibilityLabel={t('reservations.cancel.actionLabel', getOrderTextValues(order))}
-      variant="secondary"
-      size="small"
+      variant="quiet"
     />
   );
 }
