@@ -20,7 +20,7 @@ function BackButton() {
   );
 }
 
-export function Header({ title, hasBackButton, action }) {
+export function Header({ title, hasBackButton }) {
   return (
     <Row gap={0} style={styles.header}>
       {hasBackButton ? <BackButton /> : null}
@@ -32,7 +32,6 @@ export function Header({ title, hasBackButton, action }) {
       >
         {title}
       </Text>
-      {action}
     </Row>
   );
 }

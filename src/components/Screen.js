@@ -15,7 +15,6 @@ import { ScreenScrollView } from './ScreenScrollView';
 export function Screen({
   title,
   hasBackButton = true,
-  headerAction,
   background,
   footer,
   isScrollable = true,
@@ -31,9 +30,7 @@ export function Screen({
       {background}
       {/* Android draws edge to edge and does not resize the window, so it needs padding too. */}
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        {title ? (
-          <Header title={title} hasBackButton={hasBackButton} action={headerAction} />
-        ) : null}
+        {title ? <Header title={title} hasBackButton={hasBackButton} /> : null}
         {isScrollable ? (
           <ScreenScrollView onRefresh={onRefresh}>{children}</ScreenScrollView>
         ) : (
