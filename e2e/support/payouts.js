@@ -10,7 +10,7 @@ const PAYOUTS_URL = `${API_URL}/payouts`;
 const clickButton = (page, name) =>
   page.getByRole('button', { name, exact: typeof name === 'string' }).click();
 
-function adjustBalance(driver, amountCents, reason = 'Opening credit') {
+function adjustBalance(driver, amountCents, reason = 'Agreed with dispatch') {
   const headers = { 'Idempotency-Key': randomUUID() };
   return operator.post(
     `/operator/drivers/${driver.id}/adjustments`,

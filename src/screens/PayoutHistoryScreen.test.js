@@ -19,10 +19,20 @@ test('updates a status when its event arrives', async () => {
   const api = await openHistory([payout]);
   payout.status = 'processing';
 
-  act(() => api.sendDriverEvent('payout_update', payout));
+  act(() => api.sendDriverEvent('payout_update', { ...payout, payoutId: payout.id }));
   await advanceTime(50);
 
   expect(screen.getByText('On its way')).toBeOnTheScreen();
+});
+
+test('announces a failure that the driver is not looking at', async () => {
+  const { api } = await renderApp();
+  const payout = buildPayout({ status: 'failed' });
+
+  act(() => api.sendDriverEvent('payout_update', { ...payout, payoutId: payout.id }));
+  await advanceTime(50);
+
+  expect(screen.getByText(/^A withdrawal failed\. A\$300\.00 is back/)).toBeOnTheScreen();
 });
 
 test('a failed withdrawal shows its reason and the refund', async () => {

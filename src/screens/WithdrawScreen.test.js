@@ -185,13 +185,14 @@ describe('after a timeout', () => {
   });
 });
 
-test('the result follows the payout to paid', async () => {
+test('the result follows the payout to paid, with no toast over it', async () => {
   const { api } = await openWithdraw();
   await pressButton(CONFIRM_LABEL);
   const payout = Object.assign(api.state.payouts[0], { status: 'paid' });
 
-  act(() => api.sendDriverEvent('payout_update', payout));
+  act(() => api.sendDriverEvent('payout_update', { ...payout, payoutId: payout.id }));
   await advanceTime(SETTLE_DURATION_MS);
 
   expect(screen.getByText('Withdrawal paid')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Your withdrawal was paid/)).toBeNull();
 });

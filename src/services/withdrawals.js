@@ -11,7 +11,7 @@ import { createPayout, fetchPayouts } from './payoutsApi';
 import { createPersistedStore } from './persistedStore';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
-import { onSessionEnd } from './session';
+import { isSignedIn, onSessionEnd } from './session';
 
 const TOAST_TONES = { paid: 'success', failed: 'error' };
 
@@ -54,7 +54,8 @@ export async function submitWithdrawal({ methodId, amountCents, feeCents }) {
     return payout;
   } catch (error) {
     // A refusal settles this request, but says nothing about an earlier one.
-    if (!isTransientError(error)) await unconfirmedWithdrawalStore.save(earlierAttempt);
+    if (!isTransientError(error) && isSignedIn())
+      await unconfirmedWithdrawalStore.save(earlierAttempt);
     throw error;
   }
 }
@@ -63,7 +64,11 @@ function handleDriverEvent({ name, payload }) {
   if (name !== 'payout_update') return;
   invalidatePayouts();
   const tone = TOAST_TONES[payload.status];
-  if (!tone) return;
+  const detailQuery = queryClient
+    .getQueryCache()
+    .find({ queryKey: queryKeys.payout(payload.payoutId) });
+  // The payout's own screen already shows the change.
+  if (!tone || detailQuery?.isActive()) return;
   const amounts = {
     amount: formatCurrency(payload.amountCents),
     received: formatCurrency(payload.receivedCents),

@@ -42,10 +42,9 @@ export function BalanceCard({ summary }) {
   const navigation = useNavigation();
   const [isMinimumShown, setIsMinimumShown] = useState(false);
   const { withdrawableCents, minimumPayoutCents } = summary;
-  const shortfallCents = minimumPayoutCents - withdrawableCents;
 
   function handleWithdraw() {
-    if (shortfallCents > 0) setIsMinimumShown(true);
+    if (withdrawableCents < minimumPayoutCents) setIsMinimumShown(true);
     else navigation.navigate('Withdraw');
   }
 
@@ -83,7 +82,6 @@ export function BalanceCard({ summary }) {
         })}
         message={t('earnings.belowMinimum.message', {
           amount: formatCurrency(withdrawableCents),
-          shortfall: formatCurrency(shortfallCents),
         })}
         confirmLabel={t('earnings.belowMinimum.confirm')}
         cancelLabel={null}

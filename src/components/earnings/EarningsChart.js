@@ -41,7 +41,7 @@ function BarLabel({ children, ...textProps }) {
   );
 }
 
-function Bar({ bucket, kind, index, maxCents, isPeak, onPress }) {
+function Bar({ bucket, kind, index, maxCents, isPeak, isHighlighted, onPress }) {
   const { t } = useTranslation();
   const { radius, labelStep, firstLabelIndex, labelTemplate } = LAYOUTS[kind];
   const { startsAt, totalCents, tripCount, isCurrent } = bucket;
@@ -66,7 +66,7 @@ function Bar({ bucket, kind, index, maxCents, isPeak, onPress }) {
         <BarLabel weight="semibold">{formatShortCurrency(roundToDollars(totalCents))}</BarLabel>
       ) : null}
       <LinearGradient
-        colors={isCurrent ? GOLD_COLORS : MUTED_COLORS}
+        colors={isHighlighted ? GOLD_COLORS : MUTED_COLORS}
         style={[styles.bar, { height, borderRadius: radius }]}
       />
       <BarLabel color={isCurrent ? 'primaryLight' : 'textSecondary'}>
@@ -81,6 +81,7 @@ export function EarningsChart({ kind, buckets, onSelect }) {
   const maxCents = Math.max(1, ...buckets.map((bucket) => bucket.totalCents));
   const peakIndex = buckets.findIndex((bucket) => bucket.totalCents === maxCents);
   const currentIndex = buckets.findIndex((bucket) => bucket.isCurrent);
+  const highlightIndex = buckets[currentIndex]?.totalCents > 0 ? currentIndex : peakIndex;
   const isSelectable = (index) => kind === 'week' && (currentIndex < 0 || index <= currentIndex);
   const selectDay = ({ startsAt }) =>
     onSelect({ period: 'day', date: formatDate(startsAt, 'YYYY-MM-DD') });
@@ -95,6 +96,7 @@ export function EarningsChart({ kind, buckets, onSelect }) {
           index={index}
           maxCents={maxCents}
           isPeak={index === peakIndex}
+          isHighlighted={index === highlightIndex}
           onPress={isSelectable(index) ? () => selectDay(bucket) : undefined}
         />
       ))}

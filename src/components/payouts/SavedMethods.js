@@ -16,12 +16,15 @@ import { MethodOption } from './MethodOption';
 
 function MethodFooter({ method, isDefault, onRemove }) {
   const { t } = useTranslation();
-  const bsb = method.bsb && t('payouts.methods.bsb', { bsb: method.bsb });
+  const details =
+    method.kind === 'bank'
+      ? joinDetails([t('payouts.methods.bsb', { bsb: method.bsb }), method.accountName])
+      : t('payouts.methods.cardStorage');
   return (
     <Row style={styles.footer}>
       {isDefault ? <Pill label={t('payouts.default')} /> : null}
       <Text variant="caption" numberOfLines={2} style={styles.account}>
-        {joinDetails([bsb, method.accountName])}
+        {details}
       </Text>
       <Button
         variant="quiet"

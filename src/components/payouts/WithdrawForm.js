@@ -13,6 +13,7 @@ import {
 } from '../../utils/amounts';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { formatCurrency } from '../../utils/formatters';
+import { joinDetails } from '../../utils/orderText';
 import { formatTerms } from '../../utils/payoutText';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
@@ -87,7 +88,10 @@ export function WithdrawForm({ summary, methods: { items, terms }, withdrawal })
           <MethodOption
             key={item.id}
             method={item}
-            subtitle={formatTerms(terms, item.kind)}
+            subtitle={joinDetails([
+              item.isDefault && t('payouts.default'),
+              formatTerms(terms, item.kind),
+            ])}
             isSelected={item.id === method.id}
             isDisabled={isSubmitting}
             onSelect={setSelectedId}
