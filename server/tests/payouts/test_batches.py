@@ -103,6 +103,14 @@ def test_batch_needs_the_aba_settings(operator, payout):
     assert response.json()["code"] == "bank_settlement_unconfigured"
 
 
+def test_operator_finds_a_payout_by_its_reference(operator, driver, bank_account, payout):
+    create_payout(driver, bank_account, 2000)
+
+    assert operator.get_json("/operator/payouts", reference=payout["reference"])["items"] == [
+        payout
+    ]
+
+
 def test_returning_a_paid_payout_refunds_it_once(operator, driver, paid_payout):
     run_concurrently([partial(send_return, operator, paid_payout)] * 5)
 

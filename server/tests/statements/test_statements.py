@@ -66,6 +66,16 @@ def test_csv_lists_a_trip_with_gross_commission_and_balance(april_driver):
     ]
 
 
+def test_csv_lists_a_cancellation_fee_with_no_commission(factory, operator, driver):
+    order = factory.create_trip(driver, "en_route", bookingReference="B-1042")
+    operator.post(f"/operator/orders/{order['id']}/cancel").raise_for_status()
+
+    assert read_csv_rows(driver)[-1][3:8] == [
+        *("Melbourne Airport to Melbourne (cancelled)", "B-1042"),
+        *("25.00", "0.00", "25.00"),
+    ]
+
+
 def test_csv_running_balance_ends_at_the_closing_balance(april_driver):
     rows = read_csv_rows(april_driver)
 

@@ -61,13 +61,18 @@ export function BalanceCard({ summary }) {
   return (
     <Card variant="highlight" style={styles.card}>
       <Row isSpread style={styles.wrapping}>
-        <View accessible>
+        <View accessible style={styles.balance}>
           <Text variant="secondary">{t('earnings.balance.ready')}</Text>
           <Text variant="title" color="primaryLight">
             {formatCurrency(withdrawableCents)}
           </Text>
         </View>
-        <Button size="small" label={t('earnings.balance.withdraw')} onPress={handleWithdraw} />
+        <Button
+          size="small"
+          label={t('earnings.balance.withdraw')}
+          onPress={handleWithdraw}
+          style={styles.withdrawButton}
+        />
       </Row>
       <BalanceNote summary={summary} />
       <Row gap={0} style={[styles.wrapping, styles.links]}>
@@ -95,6 +100,9 @@ export function BalanceCard({ summary }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: 0 },
   wrapping: { flexWrap: 'wrap' },
+  // The balance takes the spare width, unless the button wraps to a line of its own.
+  balance: { flexGrow: 100 },
+  withdrawButton: { flexGrow: 1 },
   links: {
     marginTop: spacing.sm,
     marginHorizontal: -spacing.lg,

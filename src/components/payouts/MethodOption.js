@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
@@ -10,8 +10,13 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+// On a narrower screen, or with larger text, the label needs the icon's width.
+const MIN_WIDTH_FOR_ICON = 360;
+
 /** A payout method as a radio button. `footer` can hold a button of its own. */
 export function MethodOption({ method, subtitle, isSelected, isDisabled, onSelect, footer }) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
   return (
     <Card isSelected={isSelected} style={styles.card}>
       <Touchable
@@ -21,7 +26,7 @@ export function MethodOption({ method, subtitle, isSelected, isDisabled, onSelec
         onPress={() => onSelect(method.id)}
       >
         <Row gap={spacing.md} style={styles.option}>
-          <IconTile icon={METHOD_ICONS[method.kind]} />
+          {hasIcon ? <IconTile icon={METHOD_ICONS[method.kind]} /> : null}
           <View style={layout.fill}>
             <Text variant="bodyStrong">{method.label}</Text>
             <Text variant="caption">{subtitle}</Text>

@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from landside.database import Base, CreationTime, PrimaryKey
 from landside.drivers.models import Driver
 
+REFERENCE_PREFIX = "LS"
+REFERENCE_PATTERN = rf"^{REFERENCE_PREFIX}[0-9A-Fa-f]{{12}}$"
+
 
 class PayoutMethodKind(StrEnum):
     BANK = auto()
@@ -128,4 +131,4 @@ class Payout(Base):
     @property
     def reference(self) -> str:
         """Appears on the driver's bank statement, which has room for 18 characters."""
-        return f"LS{self.id.hex[:12].upper()}"
+        return REFERENCE_PREFIX + self.id.hex[:12].upper()

@@ -17,8 +17,8 @@ from landside.payouts.errors import (
     NoRequestedPayoutsError,
     PayoutInProgressError,
 )
-from landside.payouts.models import Payout, PayoutBatch, PayoutStatus
-from landside.payouts.queries import fetch_payouts_page, lock_payout
+from landside.payouts.models import REFERENCE_PATTERN, Payout, PayoutBatch, PayoutStatus
+from landside.payouts.queries import fetch_payouts_page, lock_payout, match_reference
 from landside.payouts.responses import build_payout_response
 from landside.payouts.schemas import BatchRequest, BatchResponse, FailureRequest, PayoutResponse
 from landside.payouts.transitions import mark_failed
@@ -36,9 +36,12 @@ def list_all_payouts(
     status: PayoutStatus | None = None,
     driver_id: Annotated[UUID | None, Query(alias="driverId")] = None,
     batch_id: Annotated[UUID | None, Query(alias="batchId")] = None,
+    reference: Annotated[str | None, Query(pattern=REFERENCE_PATTERN)] = None,
 ) -> Page[PayoutResponse]:
     filters = [(Payout.status, status), (Payout.driver_id, driver_id), (Payout.batch_id, batch_id)]
     conditions = [column == value for column, value in filters if value is not None]
+    if reference:
+        conditions.append(match_reference(reference))
     with context.begin_transaction() as session:
         return fetch_payouts_page(session, conditions, page_request)
 

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from landside.errors import NotFoundError
 from landside.pagination import PageRequest, fetch_page
-from landside.payouts.models import Payout
+from landside.payouts.models import REFERENCE_PREFIX, Payout
 from landside.payouts.responses import build_payout_response
 from landside.payouts.schemas import PayoutResponse
 from landside.schemas import Page
@@ -29,6 +29,12 @@ def get_payout(session: Session, statement: Select[Payout], payout_id: UUID) -> 
 def lock_payout(session: Session, payout_id: UUID) -> Payout:
     """Serialise the changes of one payout's status."""
     return get_payout(session, select_payouts_for_update(), payout_id)
+
+
+def match_reference(reference: str) -> ColumnElement[bool]:
+    """A reference holds the start of the id, so the primary key's index finds it."""
+    id_prefix = reference.removeprefix(REFERENCE_PREFIX)
+    return Payout.id.between(UUID(id_prefix.ljust(32, "0")), UUID(id_prefix.ljust(32, "f")))
 
 
 def fetch_payouts_page(

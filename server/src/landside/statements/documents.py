@@ -16,7 +16,7 @@ from landside.statements.service import Statement, StatementLine
 
 GST_NOTE = (
     "A guide for your BAS, calculated as one eleventh of each total. It excludes adjustments and "
-    "fees, and is not a tax invoice or tax advice."
+    "instant payout fees, and is not a tax invoice or tax advice."
 )
 COLUMN_NAMES = [
     *("Date", "Time", "Type", "Description", "Reference"),
