@@ -123,6 +123,40 @@ describe('when the routing engine is down', () => {
   });
 });
 
+describe('the camera', () => {
+  async function renderMap() {
+    const { adapters } = await renderApp({ arrange: arrangeTrip() });
+    const getMapProps = () => screen.UNSAFE_getAllByType(adapters.map.MapView).at(-1).props;
+    return { adapters, getMapProps };
+  }
+
+  it('follows the vehicle', async () => {
+    const { adapters, getMapProps } = await renderMap();
+
+    await driveNorth(adapters, 300);
+
+    expect(getMapProps().camera.center.lat).toBeCloseTo(buildPoint({ north: 300 }).lat, 3);
+  });
+
+  it('stops following when the driver pans', async () => {
+    const { getMapProps } = await renderMap();
+
+    act(() => getMapProps().onUserPan());
+
+    expect(getMapProps().camera).toBeNull();
+  });
+
+  it('follows again after Recentre', async () => {
+    const { getMapProps } = await renderMap();
+    const followingCamera = getMapProps().camera;
+    act(() => getMapProps().onUserPan());
+
+    await pressButtons('Recentre');
+
+    expect(getMapProps().camera).toEqual(followingCamera);
+  });
+});
+
 describe('the screen', () => {
   afterEach(() => jest.restoreAllMocks());
 
