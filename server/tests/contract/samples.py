@@ -2,15 +2,16 @@
 
 import json
 from dataclasses import dataclass, field
+from datetime import timedelta
 from urllib.parse import quote, urlencode
 from uuid import uuid4
 
+from landside.clock import get_current_time
 from tests.support.api_clients import NEAR_AIRPORT
-from tests.support.clock import format_local_time, format_time_from_now
+from tests.support.clock import format_time_from_now
 from tests.support.factories import PASSWORD, build_order_payload, build_terminal_payload
 from tests.support.uploads import AUDIO, encode_photo
 
-FLIGHT = {"number": "QF437", "scheduledArrival": format_local_time("13:45")}
 VEHICLE = {"make": "Lexus", "model": "ES", "plate": "1AB2CD", "seats": 4}
 PROFILE = {
     "name": "Driver One",
@@ -28,17 +29,21 @@ QUERIES = {
 }
 
 
+def build_flight():
+    return {"number": "QF437", "scheduledArrival": format_time_from_now(hours=8)}
+
+
 def build_bodies(resources):
     now = format_time_from_now()
     email, method_id = resources.other_driver.email, resources.ids["method_id"]
-    order = build_order_payload(type="reservation", flight=FLIGHT, notes="Child seat")
+    order = build_order_payload(type="reservation", flight=build_flight(), notes="Child seat")
     driver = {**PROFILE, "email": f"{uuid4().hex}@example.com", "timeZone": "Australia/Perth"}
     location = {**NEAR_AIRPORT, "at": now, "heading": 90, "speedMps": 10, "accuracyMeters": 5}
     flight_update = {
-        **FLIGHT,
+        **build_flight(),
         "airportCode": "MEL",
         "observedAt": now,
-        "estimatedArrival": format_local_time("14:15"),
+        "estimatedArrival": format_time_from_now(hours=9),
         "terminal": "T2",
         "gate": "23",
         "origin": "Sydney",
@@ -62,7 +67,9 @@ def build_bodies(resources):
         "create_incident": resources.incident_payload,
         "create_order": order,
         "create_payout": {"methodId": method_id, "amountCents": 2000, "feeCents": 0},
-        "create_payout_batch": {"processingDate": "2027-03-03"},
+        "create_payout_batch": {
+            "processingDate": str(get_current_time().date() + timedelta(days=2))
+        },
         "edit_order": {name: order[name] for name in order if name not in ORDER_IDENTITY_FIELDS},
         "log_in": {"email": email, "password": PASSWORD, "deviceId": "device-b"},
         "quote_payout": {"methodId": method_id, "amountCents": 2000},

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 
 from tests.contract.operations import OPERATIONS
-from tests.contract.samples import FLIGHT, build_sample_request
+from tests.contract.samples import build_flight, build_sample_request
 from tests.support.api_clients import NEAR_AIRPORT
 from tests.support.clock import format_time_from_now
 
@@ -65,7 +65,7 @@ def test_acknowledgement_batch_limit_is_200(driver, count, expected_status):
 
 @pytest.mark.parametrize(("count", "expected_status"), [(1000, 200), (1001, 422)])
 def test_flight_batch_limit_is_1000(flight_feed, count, expected_status):
-    response = flight_feed.post("/flight-feed/updates", json={"updates": [FLIGHT] * count})
+    response = flight_feed.post("/flight-feed/updates", json={"updates": [build_flight()] * count})
 
     assert response.status_code == expected_status
 

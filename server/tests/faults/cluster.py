@@ -1,6 +1,5 @@
 """A production deployment on loopback: the `landside` commands and every service they use."""
 
-import secrets
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -19,6 +18,7 @@ from tests.faults.processes import (
     ValhallaProcess,
 )
 from tests.faults.servers import CardGatewayServer, LoadBalancer, S3Server
+from tests.faults.settings import build_environment, build_setting_values
 from tests.support.smtp_server import SmtpServer
 
 
@@ -35,7 +35,17 @@ class Cluster:
         self.s3 = self.start_service(S3Server())
         self.card_gateway = self.start_service(CardGatewayServer())
 
-        setting_values = self.build_setting_values()
+        setting_values = build_setting_values(
+            database_url=self.postgres.url,
+            redis_url=self.redis.url,
+            routing_url=self.valhalla.url,
+            traffic_extract_path=self.valhalla.traffic_extract_path,
+            smtp_port=self.smtp.port,
+            s3_endpoint_url=self.s3.url,
+            card_gateway_url=self.card_gateway.url,
+            card_gateway_api_key=card_gateway.API_KEY,
+            card_gateway_timeout_seconds=2,
+        )
         settings = ProductionSettings(**setting_values)
         prepare_database(settings.database_url)
         self.storage = S3FileStorage(settings)
@@ -45,7 +55,7 @@ class Cluster:
         self.context = create_context(settings, Adapters(None, self.storage, None))
         exit_stack.callback(self.context.close)
 
-        environment = {name.upper(): str(value) for name, value in setting_values.items()}
+        environment = build_environment(setting_values)
         self.replicas = [
             ReplicaProcess(log_directory / f"api-{number}.log", environment) for number in (1, 2)
         ]
@@ -68,26 +78,3 @@ class Cluster:
         self.exit_stack.callback(service.stop)
         service.start()
         return service
-
-    def build_setting_values(self):
-        return {
-            "database_url": self.postgres.url,
-            "redis_url": self.redis.url,
-            "routing_url": self.valhalla.url,
-            "traffic_extract_path": self.valhalla.traffic_extract_path,
-            "jwt_secret": secrets.token_urlsafe(32),
-            "encryption_secret": secrets.token_urlsafe(32),
-            "dispatch_phone": "03 7010 1234",
-            "smtp_host": "127.0.0.1",
-            "smtp_port": self.smtp.port,
-            "smtp_security": "none",
-            "mail_from": "dispatch@example.com",
-            "s3_bucket": "landside",
-            "s3_region": "us-east-1",
-            "s3_endpoint_url": self.s3.url,
-            "s3_access_key_id": "test",
-            "s3_secret_access_key": secrets.token_urlsafe(32),
-            "card_gateway_url": self.card_gateway.url,
-            "card_gateway_api_key": card_gateway.API_KEY,
-            "card_gateway_timeout_seconds": 2,
-        }
