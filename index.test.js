@@ -34,9 +34,12 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('react-native-maps', () => ({}));
 
-test('defines the location task before any component mounts', () => {
-  expect(isTaskDefined('driver-location')).toBe(true);
-});
+test.each(['driver-location', 'schedule-poll'])(
+  'defines the task %s before any component mounts',
+  (taskName) => {
+    expect(isTaskDefined(taskName)).toBe(true);
+  },
+);
 
 test('renders Sign-in with the native adapters', async () => {
   jest.useFakeTimers();

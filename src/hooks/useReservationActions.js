@@ -25,7 +25,7 @@ function removeOpenReservation(orderId) {
 
 /** After any outcome: a refusal, or a lost response, means that the cache may be out of date. */
 function refetchOrder(orderId) {
-  queryClient.invalidateQueries({ queryKey: queryKeys.order(orderId) });
+  queryClient.invalidateQueries({ queryKey: queryKeys.order(orderId), refetchType: 'all' });
   refetchOpenReservations();
   refetchSchedule();
 }

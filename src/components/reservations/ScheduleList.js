@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useIsStartable } from '../../hooks/useIsStartable';
 import { useSchedule } from '../../hooks/useSchedule';
 import { useScheduleNotices } from '../../hooks/useScheduleNotices';
+import { spacing } from '../../styles/tokens';
 import { formatPickupDay, getOrderTextValues } from '../../utils/orderText';
 import { Banner } from '../Banner';
 import { EmptyState } from '../EmptyState';
@@ -22,6 +24,7 @@ function ScheduledOrderAction({ order }) {
       label={t('common.cancel')}
       accessibilityLabel={t('reservations.cancel.actionLabel', getOrderTextValues(order))}
       variant="quiet"
+      style={styles.cancelButton}
     />
   );
 }
@@ -55,3 +58,8 @@ export function ScheduleList({ onBrowse }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the borderless button's label with the payout above it.
+  cancelButton: { marginRight: -spacing.lg },
+});
