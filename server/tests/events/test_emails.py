@@ -1,22 +1,18 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import update
 
 from landside.events.emails import EMAIL_DELAY, email_unacknowledged_events
-from tests.support.clock import format_local_time, format_time_from_now
+from landside.events.models import DriverEvent
+from tests.support.clock import format_local_time
+from tests.support.flights import build_arrival, send_update
 from tests.support.mail import deliver_mail
-
-FLIGHT = {"number": "QF437", "scheduledArrival": format_local_time("13:45")}
 
 
 @pytest.fixture
 def order(factory, driver):
-    return factory.create_reservation(driver=driver, flight={**FLIGHT, "isInternational": False})
-
-
-def update_flight(flight_feed, **fields):
-    update = {**FLIGHT, "airportCode": "MEL", "observedAt": format_time_from_now(), **fields}
-    flight_feed.post("/flight-feed/updates", json={"updates": [update]}).raise_for_status()
+    return factory.create_reservation(driver=driver, flight=build_arrival())
 
 
 def cancel_order(operator, order):
@@ -30,7 +26,7 @@ def deliver_after(context, clock, delay=EMAIL_DELAY):
 
 
 def test_pickup_shift_mail_gives_both_local_times(context, clock, flight_feed, order):
-    update_flight(flight_feed, estimatedArrival=format_local_time("14:15"))
+    send_update(flight_feed, estimatedArrival=format_local_time("14:15"))
 
     [mail] = deliver_after(context, clock)
 
@@ -38,7 +34,7 @@ def test_pickup_shift_mail_gives_both_local_times(context, clock, flight_feed, o
 
 
 def test_hold_is_emailed(context, clock, flight_feed, order):
-    update_flight(flight_feed, status="cancelled")
+    send_update(flight_feed, status="cancelled")
 
     assert [mail.subject for mail in deliver_after(context, clock)] == ["Your order is on hold"]
 
@@ -73,7 +69,7 @@ def test_acknowledged_event_is_not_emailed(context, clock, operator, driver, ord
 
 
 def test_shift_under_15_minutes_is_not_emailed(context, clock, flight_feed, order):
-    update_flight(flight_feed, estimatedArrival=format_local_time("13:55"))
+    send_update(flight_feed, estimatedArrival=format_local_time("13:55"))
 
     assert deliver_after(context, clock) == []
 
@@ -84,3 +80,30 @@ def test_emailed_event_is_still_delivered_to_the_app(context, clock, operator, d
     deliver_after(context, clock)
 
     assert [event["payload"]["kind"] for event in driver.list_events()] == ["cancelled"]
+
+
+def test_pickup_time_that_the_operator_edited_is_emailed(context, clock, factory, operator, driver):
+    order = factory.create_reservation(format_local_time("11:00"), driver=driver)
+    patch = {"scheduledPickupAt": format_local_time("09:00")}
+    operator.patch(f"/operator/orders/{order['id']}", json=patch)
+
+    [mail] = deliver_after(context, clock)
+
+    assert "Pick-up: 9:00 am" in mail.body
+
+
+def test_mail_gives_the_time_of_the_change(context, clock, operator, order):
+    cancel_order(operator, order)
+
+    [mail] = deliver_after(context, clock)
+
+    assert "As at: 6:00 am on Tuesday 2 March" in mail.body
+
+
+def test_unreadable_event_does_not_block_later_ones(context, clock, flight_feed, operator, order):
+    send_update(flight_feed, status="cancelled")
+    with context.begin_transaction() as session:
+        session.execute(update(DriverEvent).values(payload={"kind": "held", "shouldNotify": True}))
+    cancel_order(operator, order)
+
+    assert [mail.subject for mail in deliver_after(context, clock)] == ["Your order was cancelled"]

@@ -44,3 +44,9 @@ def test_response_has_the_undelivered_events(factory, driver):
     factory.create_order()
 
     assert [event["name"] for event in driver.report_location().json()["events"]] == ["offer"]
+
+
+def test_position_dated_before_the_epoch_counts_as_absent(context, driver):
+    driver.report_location(at="0001-01-01T00:00:00+11:00")
+
+    assert find_last_position(context.redis, driver.identity.driver_session_id) is None

@@ -24,11 +24,9 @@ def list_outbox(context):
         return session.scalars(select(OutboxMail)).all()
 
 
-def fail_next_attempt(context):
+def fail_next_attempt(context, error_class=MailDeliveryError):
     with pytest.MonkeyPatch.context() as patch:
-        patch.setattr(
-            context.adapters.mail_sender, "send_mail", Mock(side_effect=MailDeliveryError)
-        )
+        patch.setattr(context.adapters.mail_sender, "send_mail", Mock(side_effect=error_class))
         send_due_mail(context)
 
 
@@ -76,10 +74,11 @@ def test_retry_delay_never_exceeds_its_maximum(context, clock):
     assert deliver_mail(context) == [MAIL]
 
 
-def test_failed_mail_does_not_block_later_mail(context):
+@pytest.mark.parametrize("error_class", [MailDeliveryError, ValueError])
+def test_failed_mail_does_not_block_later_mail(context, error_class):
     later_mail = Mail("other@example.com", "Subject", "Body")
     queue_test_mail(context)
-    fail_next_attempt(context)
+    fail_next_attempt(context, error_class)
     queue_test_mail(context, later_mail)
 
     assert deliver_mail(context) == [later_mail]

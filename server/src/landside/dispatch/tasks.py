@@ -13,8 +13,8 @@ from landside.operators.models import AlertKind
 from landside.orders.deadlines import DISPATCH_LEAD_TIME
 from landside.orders.enums import OrderStatus
 from landside.orders.models import IS_UNASSIGNED, IS_UNASSIGNED_IMMEDIATE, Order
-from landside.orders.queries import lock_order
-from landside.periodic import PeriodicTask
+from landside.orders.queries import select_orders_for_update
+from landside.periodic import PeriodicTask, isolate_failure
 
 UNASSIGNED_ALERT_DELAY = timedelta(minutes=3)
 
@@ -26,13 +26,16 @@ def expire_offers(context: AppContext) -> None:
         ).all()
     orders = []
     for order_id in dict.fromkeys(order_ids):
-        with context.begin_transaction() as session:
-            order = lock_order(session, order_id)
-            expire_order_offers(session, order)
-        orders.append(order)
+        with isolate_failure(order_id=order_id), context.begin_transaction() as session:
+            # A locked order waits for the next run, so that it delays no other order.
+            statement = select_orders_for_update(skip_locked=True).where(Order.id == order_id)
+            if order := session.scalar(statement):
+                expire_order_offers(session, order)
+                orders.append(order)
     # Dispatch can wait for Valhalla, so it starts once every offer is marked.
     for order in orders:
-        dispatch_after_commit(context, order)
+        with isolate_failure(order_id=order.id):
+            dispatch_after_commit(context, order)
 
 
 def list_orders_in_dispatch(session: Session, condition: ColumnElement[bool]) -> list[Order]:
@@ -55,7 +58,8 @@ def dispatch_open_orders(context: AppContext) -> None:
     with context.begin_transaction() as session:
         orders = list_orders_in_dispatch(session, Order.status == OrderStatus.OPEN)
     for order in orders:
-        dispatch_order(context, order)
+        with isolate_failure(order_id=order.id):
+            dispatch_order(context, order)
 
 
 def alert_unassigned_orders(context: AppContext) -> None:

@@ -11,7 +11,7 @@ from landside.events.models import DriverEvent
 from landside.events.schemas import OrderChange, OrderEventPayload
 from landside.mail.outbox import queue_mail
 from landside.mail.sender import Mail
-from landside.periodic import PeriodicTask
+from landside.periodic import PeriodicTask, isolate_failure
 
 EMAIL_DELAY = timedelta(minutes=2)
 MAIL_TTL = timedelta(hours=12)
@@ -22,6 +22,7 @@ SUBJECTS = {
     OrderChange.TERMINAL_CHANGED: "Your terminal has changed",
     OrderChange.HELD: "Your order is on hold",
     OrderChange.HOLD_RELEASED: "Your order is going ahead",
+    OrderChange.EDITED: "Your order has changed",
     OrderChange.UNASSIGNED: "An order was removed from your schedule",
     OrderChange.CANCELLED: "Your order was cancelled",
 }
@@ -44,6 +45,8 @@ def build_order_mail(recipient: str, payload: OrderEventPayload) -> Mail:
         lines.append(f"Was: {format_local_time(payload.previous_pickup_at)}")
     if order.flight:
         lines.append(f"Flight: {order.flight.number}")
+    # A retry can deliver an older mail after a newer one.
+    lines.append(f"As at: {format_local_time(payload.created_at)}")
     lines += ["", "We couldn't reach your phone. Open Landside for the latest details.", ""]
     return Mail(recipient, subject, "\n".join(lines))
 
@@ -66,9 +69,10 @@ def email_unacknowledged_events(context: AppContext) -> None:
     )
     with context.begin_transaction() as session:
         for event, email in session.execute(statement).all():
-            mail = build_order_mail(email, OrderEventPayload.model_validate(event.payload))
-            queue_mail(session, context.settings, mail, ttl=MAIL_TTL)
             event.emailed_at = now
+            with isolate_failure(event_id=event.id):
+                mail = build_order_mail(email, OrderEventPayload.model_validate(event.payload))
+                queue_mail(session, context.settings, mail, ttl=MAIL_TTL)
 
 
 PERIODIC_TASKS = [PeriodicTask(email_unacknowledged_events, interval_seconds=10)]

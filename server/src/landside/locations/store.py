@@ -104,11 +104,10 @@ def find_last_position(redis: Redis, driver_session_id: UUID) -> Position | None
     pipeline.geopos(POINTS_KEY, member)
     pipeline.zscore(TIMES_KEY, member)
     (coordinates,), timestamp = pipeline.execute()
-    if coordinates is None:
+    if coordinates is None or timestamp <= (get_current_time() - POSITION_RETENTION).timestamp():
         return None
     lng, lat = coordinates
-    position = Position(lat, lng, datetime.fromtimestamp(timestamp, UTC))
-    return position if get_current_time() - position.at < POSITION_RETENTION else None
+    return Position(lat, lng, datetime.fromtimestamp(timestamp, UTC))
 
 
 def search_positions(

@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import structlog
-from cryptography.fernet import InvalidToken
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
@@ -9,7 +8,6 @@ from landside.clock import get_current_time
 from landside.context import AppContext
 from landside.mail.models import OutboxMail
 from landside.mail.outbox import decrypt_mail
-from landside.mail.sender import MailDeliveryError
 from landside.periodic import PeriodicTask
 
 MAX_MAIL_COUNT_PER_RUN = 100
@@ -46,7 +44,8 @@ def send_due_mail(context: AppContext) -> None:
                 return
             try:
                 context.adapters.mail_sender.send_mail(decrypt_mail(context.settings, outbox_mail))
-            except (MailDeliveryError, InvalidToken) as error:
+            # Whatever the error, this mail must leave the head of the queue.
+            except Exception as error:
                 logger.warning("mail_not_sent", mail_id=str(outbox_mail.id), error=repr(error))
                 schedule_retry(outbox_mail)
                 # During an outage, each further attempt would wait for its own timeout.

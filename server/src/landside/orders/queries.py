@@ -24,10 +24,10 @@ def get_order(session: Session, order_id: UUID) -> Order:
     return order
 
 
-def select_orders_for_update() -> Select[Order]:
+def select_orders_for_update(*, skip_locked: bool = False) -> Select[Order]:
     return (
         select(Order)
-        .with_for_update(of=Order, key_share=True)
+        .with_for_update(of=Order, key_share=True, skip_locked=skip_locked)
         .execution_options(populate_existing=True)
     )
 

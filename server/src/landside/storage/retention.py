@@ -1,6 +1,7 @@
 from sqlalchemy import ColumnElement, select
 
 from landside.context import AppContext
+from landside.periodic import isolate_failure
 from landside.storage.models import StoredFile
 
 BATCH_SIZE = 2000
@@ -13,6 +14,7 @@ def delete_rows_and_files(
     with context.begin_transaction() as session:
         rows = session.scalars(select(model).where(condition).limit(BATCH_SIZE)).all()
     for row in rows:
-        context.adapters.file_storage.delete_file(row.storage_key)
-        with context.begin_transaction() as session:
-            session.delete(row)
+        with isolate_failure(storage_key=row.storage_key):
+            context.adapters.file_storage.delete_file(row.storage_key)
+            with context.begin_transaction() as session:
+                session.delete(row)
