@@ -3,9 +3,20 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    URL,
+    DateTime,
+    Engine,
+    Enum,
+    MetaData,
+    Text,
+    create_engine,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy.orm import DeclarativeBase, Session, mapped_column
 
 from landside.clock import get_current_time
 from landside.config import DatabaseSettings
@@ -72,3 +83,8 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         hide_parameters=True,
         connect_args=CONNECTION_OPTIONS,
     )
+
+
+def acquire_advisory_lock(session: Session, name: str) -> None:
+    """Serialise the transactions that may insert the row `name`, which has no row lock yet."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtext(name))))

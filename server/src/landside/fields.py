@@ -8,6 +8,7 @@ import phonenumbers
 from pydantic import (
     AfterValidator,
     AwareDatetime,
+    BeforeValidator,
     EmailStr,
     Field,
     StringConstraints,
@@ -61,6 +62,13 @@ def validate_time_zone(name: str) -> str:
         )
     return name
 
+
+def convert_blank_to_none(value: object) -> object:
+    """Forms and spreadsheet exports send an absent value as an empty string."""
+    return None if isinstance(value, str) and not value.strip() else value
+
+
+BLANK_AS_NONE = BeforeValidator(convert_blank_to_none)
 
 ShortText = Annotated[str, constrain_line(100)]
 LineText = Annotated[str, constrain_line(200)]

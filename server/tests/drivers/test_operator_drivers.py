@@ -1,6 +1,9 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
+
+from tests.support.concurrency import run_concurrently
 
 NEW_DRIVER = {
     "email": "Driver@Example.com",
@@ -74,3 +77,11 @@ def test_connection_state_follows_the_positions_age(
     session = operator.get_json(f"/operator/drivers/{driver.id}")["session"]
 
     assert session["connectionState"] == expected_state
+
+
+def test_concurrent_requests_with_one_email_create_one_driver(operator):
+    create = partial(operator.post, "/operator/drivers", json=NEW_DRIVER)
+
+    responses = run_concurrently([create] * 8)
+
+    assert sorted(response.status_code for response in responses) == [201] + [422] * 7

@@ -153,3 +153,46 @@ def test_batch_over_1000_is_refused(flight_feed):
     response = flight_feed.post("/flight-feed/updates", json={"updates": [build_update()] * 1001})
 
     assert (response.status_code, response.json()["fields"][0]["field"]) == (422, "updates")
+
+
+@pytest.mark.parametrize(
+    ("name", "timestamp"),
+    [
+        ("actualArrival", format_local_time("13:50", "2027-03-01")),
+        ("estimatedArrival", format_local_time("01:44")),
+        ("estimatedArrival", format_local_time("13:46", "2027-03-04")),
+    ],
+)
+def test_time_far_from_the_schedule_is_rejected(operator, flight_feed, name, timestamp):
+    [error] = send_update(flight_feed, **{name: timestamp})["fields"]
+
+    assert (error["field"], error["code"]) == (name, "far_from_schedule")
+
+
+@pytest.mark.parametrize(
+    "timestamp", [format_local_time("01:45"), format_local_time("13:45", "2027-03-04")]
+)
+def test_estimate_may_be_12_hours_early_or_48_hours_late(operator, flight_feed, timestamp):
+    assert send_update(flight_feed, estimatedArrival=timestamp)["outcome"] == "applied"
+
+
+@pytest.mark.parametrize("name", ["gate", "terminal", "callsign", "origin", "actualArrival"])
+def test_blank_field_does_not_lose_a_cancellation(flight_feed, driver, order, name):
+    send_update(flight_feed, status="cancelled", **{name: " "})
+
+    assert get_flight(driver, order)["status"] == "cancelled"
+
+
+@pytest.mark.parametrize("status", ["Cancelled", " CANCELLED ", "canceled"])
+def test_status_is_accepted_as_sources_write_it(flight_feed, driver, order, status):
+    send_update(flight_feed, status=status)
+
+    assert get_flight(driver, order)["status"] == "cancelled"
+
+
+def test_gate_and_terminal_may_be_numbers(flight_feed, driver, order):
+    send_update(flight_feed, gate=23, terminal=2)
+
+    flight = get_flight(driver, order)
+
+    assert (flight["gate"], flight["terminal"]) == ("23", "T2")

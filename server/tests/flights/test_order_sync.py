@@ -167,3 +167,32 @@ def test_repeated_disruption_does_not_undo_the_release(operator, flight_feed, dr
     send_update(flight_feed, status="diverted", gate="23")
 
     assert driver.get_order(order)["holdReason"] is None
+
+
+def test_silent_update_supersedes_the_previous_one(flight_feed, driver, order):
+    for gate in ("21", "22", "23"):
+        send_update(flight_feed, gate=gate)
+
+    gates = [event["payload"]["order"]["flight"]["gate"] for event in driver.list_events()]
+
+    assert gates == ["23"]
+
+
+def test_silent_update_does_not_supersede_a_notification(flight_feed, driver, order):
+    shift_arrival(flight_feed, [30, 1])
+
+    kinds = {event["payload"]["kind"] for event in driver.list_events()}
+
+    assert kinds == {"pickup_shifted", "flight_changed"}
+
+
+def test_booking_that_moves_another_order_raises_an_alert(factory, operator, order):
+    factory.create_reservation(flight=build_arrival("03:45"))
+
+    assert operator.list_alert_kinds() == ["flight_schedule_mismatch"]
+
+
+def test_correcting_the_only_booking_of_a_flight_raises_no_alert(operator, order):
+    operator.patch(f"/operator/orders/{order['id']}", json={"flight": build_arrival("15:45")})
+
+    assert operator.list_alert_kinds() == []

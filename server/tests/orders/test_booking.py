@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.clock import format_local_time, format_time_from_now
 from tests.support.concurrency import run_concurrently
-from tests.support.factories import CITY_STOP, build_order_payload
+from tests.support.factories import AIRPORT_STOP, CITY_STOP, build_order_payload
 from tests.support.flights import build_arrival
 
 INVALID_ORDERS = [
@@ -22,6 +22,8 @@ INVALID_ORDERS = [
     ("passengerFirstName", {"passengerFirstName": "a\x00b"}),
     ("passengerPhone", {"passengerPhone": "12"}),
     ("flight", {"direction": "to_airport", "flight": build_arrival()}),
+    ("direction", {"pickup": CITY_STOP, "dropoff": AIRPORT_STOP}),
+    ("direction", {"direction": "to_airport", "pickup": AIRPORT_STOP, "dropoff": CITY_STOP}),
     ("flight.number", {"flight": build_arrival(number="Qantas")}),
 ]
 
@@ -125,3 +127,10 @@ def test_order_list_pages_through_every_order_once(factory, operator):
 
     ids = [order["id"] for order in first_page["items"] + second_page["items"]]
     assert sorted(ids) == sorted(expected_ids)
+
+
+@pytest.mark.parametrize("name", ["terminal", "notes", "scheduledPickupAt"])
+def test_blank_optional_field_is_the_same_as_null(factory, name):
+    blank_order, null_order = (factory.create_order(**{name: value}) for value in (" ", None))
+
+    assert blank_order[name] == null_order[name]

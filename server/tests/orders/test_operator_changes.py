@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.clock import format_local_time
-from tests.support.factories import CITY_STOP
+from tests.support.factories import AIRPORT_STOP, CITY_STOP
 from tests.support.flights import build_arrival
 from tests.support.ledger import list_ledger_amounts
 
@@ -113,3 +113,36 @@ def test_cancellation_is_audited(operator, reservation):
     records = operator.get_json("/operator/audit-records", subjectId=reservation["id"])["items"]
 
     assert {record["action"] for record in records} == {"create_order", "cancel_order"}
+
+
+def test_cancelling_after_boarding_raises_a_settlement_alert(factory, operator, driver):
+    post_action(operator, factory.create_trip(driver, "on_board"), "cancel")
+
+    assert operator.list_alert_kinds() == ["trip_needs_settlement"]
+
+
+def test_repeated_edit_notifies_the_driver_once(operator, driver, reservation):
+    for _ in range(2):
+        edit_order(operator, reservation, notes="Child seat").raise_for_status()
+
+    assert driver.list_notification_kinds() == ["edited"]
+
+
+def test_correcting_the_flights_time_notifies_the_driver_once(factory, operator, driver):
+    order = factory.create_reservation(flight=build_arrival(), driver=driver)
+
+    edit_order(operator, order, flight=build_arrival("15:00"))
+
+    assert driver.list_notification_kinds() == ["pickup_shifted"]
+
+
+def test_resending_an_unchanged_stop_keeps_the_trip_time(operator, reservation):
+    response = edit_order(operator, reservation, dropoff=CITY_STOP)
+
+    assert response.json()["estimatedTripMinutes"] == 45
+
+
+def test_edit_refuses_swapped_stops(operator, reservation):
+    response = edit_order(operator, reservation, pickup=CITY_STOP, dropoff=AIRPORT_STOP)
+
+    assert response.json().get("code") == "validation_error"

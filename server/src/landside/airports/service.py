@@ -3,6 +3,7 @@ from sqlalchemy.orm import Session
 
 from landside.airports.models import Airport, Terminal
 from landside.airports.schemas import AirportRequest
+from landside.database import acquire_advisory_lock
 from landside.errors import InvalidFieldError
 from landside.geometry import Point
 
@@ -21,6 +22,7 @@ def list_airports(session: Session) -> list[Airport]:
 
 
 def save_airport(session: Session, code: str, request: AirportRequest) -> Airport:
+    acquire_advisory_lock(session, f"airport:{code}")
     terminals = [
         Terminal(
             airport_code=code,

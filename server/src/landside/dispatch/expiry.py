@@ -38,6 +38,12 @@ def end_order_offers(session: Session, order_id: UUID) -> None:
     end_offers(session, Offer.order_id == order_id)
 
 
+def restart_dispatch(session: Session, order: Order) -> None:
+    """End the offers that show the order's old details, and restart the delay of its alert."""
+    end_order_offers(session, order.id)
+    order.dispatch_started_at = None
+
+
 def end_driver_offer(session: Session, driver_id: UUID, order_id: UUID | None = None) -> None:
     """End the driver's pending offer; with `order_id`, only if it is for that order."""
     order_conditions = [Offer.order_id == order_id] if order_id else []

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from landside.auth.models import SessionEndReason
 from landside.auth.sessions import end_active_session
+from landside.database import acquire_advisory_lock
 from landside.drivers.models import Driver, DriverStatus, Vehicle
 from landside.drivers.queries import lock_driver
 from landside.drivers.schemas import CreateDriverRequest, OperatorDriverPatch, ProfilePatch
@@ -16,6 +17,7 @@ from landside.orders.queries import list_active_orders
 
 
 def check_email_is_unused(session: Session, email: str) -> None:
+    acquire_advisory_lock(session, f"driver_email:{email}")
     if session.scalar(select(Driver.id).where(Driver.email == email)):
         raise InvalidFieldError("email", "email_in_use", "another driver has this email")
 

@@ -14,6 +14,10 @@ from landside.flights.schemas import FlightUpdate, FlightUpdateResult, UpdateOut
 from landside.flights.service import change_flight, lock_flight
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
+# A time outside this range has the wrong date. A landing dated a day early would earn 23 hours of
+# waiting pay.
+MAX_EARLY_HOURS = 12
+MAX_DELAY_HOURS = 48
 INAPPLICABLE_FIELDS = {
     FlightMovement.ARRIVAL: ("estimated_departure", "destination"),
     FlightMovement.DEPARTURE: ("estimated_arrival", "actual_arrival", "origin"),
@@ -30,6 +34,16 @@ def validate_update(update: FlightUpdate) -> None:
         if value and value > get_current_time() + MAX_CLOCK_SKEW:
             message = f"{value.isoformat()} is more than {MAX_CLOCK_SKEW} ahead of the server"
             raise InvalidFieldError(to_camel(name), "time_in_future", message)
+    earliest_at = update.scheduled_at - timedelta(hours=MAX_EARLY_HOURS)
+    latest_at = update.scheduled_at + timedelta(hours=MAX_DELAY_HOURS)
+    for name in ("estimated_arrival", "estimated_departure", "actual_arrival"):
+        value = getattr(update, name)
+        if value and not earliest_at <= value <= latest_at:
+            message = (
+                f"{value.isoformat()} is more than {MAX_EARLY_HOURS} hours before, or "
+                f"{MAX_DELAY_HOURS} hours after, the scheduled {update.movement}"
+            )
+            raise InvalidFieldError(to_camel(name), "far_from_schedule", message)
 
 
 def get_status_values(flight: Flight, update: FlightUpdate) -> dict[str, object]:

@@ -1,10 +1,12 @@
 """Applies a change of a flight to the orders that are booked on it."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from landside.dispatch.expiry import restart_dispatch
 from landside.events.schemas import OrderChange
 from landside.flights.models import Flight
 from landside.orders.enums import FINAL_STATUSES, Direction, OrderStatus
@@ -27,6 +29,7 @@ def shift_pickup(session: Session, order: Order, flight: Flight) -> bool:
     for reference_at in reference_times:
         if reference_at and abs(pickup_at - reference_at) >= NOTIFIABLE_SHIFT:
             order.last_notified_pickup_at = pickup_at
+            restart_dispatch(session, order)
             record_order_change(session, order, OrderChange.PICKUP_SHIFTED, reference_at)
             return True
     return False
@@ -51,15 +54,19 @@ def sync_order(session: Session, order: Order, flight: Flight, changed_fields: s
     update_conflicts(session, order.driver_id)
 
 
-def sync_orders(session: Session, flight: Flight, changed_fields: set[str]) -> None:
-    """The caller holds the flight's lock."""
-    order_ids = session.scalars(
+def list_unfinished_order_ids(session: Session, flight: Flight) -> list[UUID]:
+    statement = (
         select(Order.id)
         .where(Order.flight_id == flight.id, Order.status.not_in(FINAL_STATUSES))
         # Concurrent updates then lock the drivers that they share in the same order.
         .order_by(Order.driver_id, Order.id)
-    ).all()
-    for order_id in order_ids:
+    )
+    return list(session.scalars(statement))
+
+
+def sync_orders(session: Session, flight: Flight, changed_fields: set[str]) -> None:
+    """The caller holds the flight's lock."""
+    for order_id in list_unfinished_order_ids(session, flight):
         order = lock_order_and_driver(session, order_id)
         if order.flight_id == flight.id and order.status not in FINAL_STATUSES:
             sync_order(session, order, flight, changed_fields)

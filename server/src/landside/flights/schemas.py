@@ -4,12 +4,19 @@ from enum import StrEnum, auto
 from typing import Annotated, Any, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    field_validator,
+    model_validator,
+)
 from pydantic_core import PydanticCustomError
 
 from landside.airports.schemas import AirportCode, TerminalCode
 from landside.errors import FieldError
-from landside.fields import ShortText, Timestamp, constrain_line
+from landside.fields import ShortText, Timestamp, constrain_line, convert_blank_to_none
 from landside.flights.models import FlightMovement, FlightStatus
 from landside.schemas import ApiModel, RequestModel
 
@@ -24,6 +31,13 @@ def normalize_flight_number(text: str) -> str:
     if match is None:
         raise PydanticCustomError("invalid_flight_number", "value is not a number such as QF437")
     return match[1] + match[2]
+
+
+def normalize_status(value: object) -> object:
+    """Accept any letter case, and the American spelling that many data sources use."""
+    if not isinstance(value, str):
+        return value
+    return value.strip().lower().replace("canceled", "cancelled")
 
 
 FlightNumber = Annotated[str, constrain_line(12), AfterValidator(normalize_flight_number)]
@@ -58,19 +72,27 @@ class BookedFlight(FlightSchedule):
 
 
 class FlightUpdate(FlightSchedule):
-    """An omitted or null field is unchanged."""
+    """An omitted, null or blank field is unchanged."""
+
+    # Data sources send a gate or a terminal as a number.
+    model_config = ConfigDict(coerce_numbers_to_str=True)
 
     airport_code: AirportCode
     observed_at: Timestamp
     estimated_arrival: Timestamp | None = None
     estimated_departure: Timestamp | None = None
     actual_arrival: Timestamp | None = None
-    status: FlightStatus | None = None
+    status: Annotated[FlightStatus | None, BeforeValidator(normalize_status)] = None
     terminal: TerminalCode | None = None
     gate: Annotated[str, constrain_line(10)] | None = None
     callsign: Annotated[str, constrain_line(12)] | None = None
     origin: ShortText | None = None
     destination: ShortText | None = None
+
+    @field_validator("*", mode="before")
+    @classmethod
+    def ignore_blank_value(cls, value: object) -> object:
+        return convert_blank_to_none(value)
 
 
 class FlightFeedRequest(RequestModel):

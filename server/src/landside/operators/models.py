@@ -32,6 +32,7 @@ class AlertKind(StrEnum):
     RESERVATION_CONFLICT = auto()
     RESERVATION_NOT_STARTED = auto()
     UNKNOWN_TERMINAL = auto()
+    FLIGHT_SCHEDULE_MISMATCH = auto()
     LATE_ARRIVAL = auto()
     LONG_WAIT = auto()
     TRIP_NEEDS_SETTLEMENT = auto()

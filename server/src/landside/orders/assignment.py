@@ -12,7 +12,6 @@ from landside.drivers.licence import LicenceExpiredError, check_licence
 from landside.drivers.models import Driver
 from landside.events.schemas import OrderChange
 from landside.orders.enums import (
-    IN_PROGRESS_STATUSES,
     UNASSIGNED_STATUSES,
     InterruptionReason,
     OrderStatus,
@@ -25,7 +24,8 @@ from landside.orders.errors import (
     ReservationOverlapError,
 )
 from landside.orders.events import record_order_change
-from landside.orders.models import InterruptedTrip, Order
+from landside.orders.interruptions import record_interruption
+from landside.orders.models import Order
 from landside.reservations.conflicts import check_no_overlap, update_conflicts
 
 RELAY_PIN_DIGITS = 8
@@ -70,21 +70,6 @@ def assign_order(session: Session, order: Order, driver_id: UUID) -> None:
     order.driver_id = driver_id
     order.status = OrderStatus.ASSIGNED
     order.last_notified_pickup_at = order.scheduled_pickup_at
-
-
-def record_interruption(session: Session, order: Order, reason: InterruptionReason) -> None:
-    """Keep a record to which a phone that is offline now can still report its stages."""
-    if order.status in IN_PROGRESS_STATUSES:
-        session.add(
-            InterruptedTrip(
-                order_id=order.id,
-                driver_id=order.driver_id,
-                reason=reason,
-                en_route_at=order.en_route_at,
-                arrived_at=order.arrived_at,
-                on_board_at=order.on_board_at,
-            )
-        )
 
 
 def reset_stages(order: Order, status: OrderStatus) -> None:

@@ -1,8 +1,9 @@
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from landside.airports.service import get_airport
 from landside.clock import get_current_time
+from landside.database import acquire_advisory_lock
 from landside.errors import InvalidFieldError
 from landside.flights.service import get_booked_flight
 from landside.orders.enums import OrderStatus, OrderType
@@ -12,9 +13,10 @@ from landside.orders.itinerary import (
     change_terminal,
     validate_flight_direction,
     validate_pickup_time,
+    validate_stops,
     validate_terminal,
 )
-from landside.orders.models import Order, Stop
+from landside.orders.models import Order
 from landside.orders.operator_schemas import CreateOrderRequest
 from landside.routing.drive_times import Drive
 
@@ -28,8 +30,7 @@ def set_trip_estimate(order: Order, drive: Drive, override_minutes: int | None) 
 
 def find_booked_order(session: Session, booking_reference: str) -> Order | None:
     """Hold a lock on the reference, so that concurrent retries create one order."""
-    lock_key = func.hashtext(f"booking:{booking_reference}")
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_advisory_lock(session, f"booking:{booking_reference}")
     return session.scalar(select(Order).where(Order.booking_reference == booking_reference))
 
 
@@ -46,8 +47,8 @@ def build_order(session: Session, request: CreateOrderRequest) -> Order:
         airport=airport,
         flight=flight,
         is_international=bool(request.flight and request.flight.is_international),
-        pickup=Stop(**request.pickup.model_dump()),
-        dropoff=Stop(**request.dropoff.model_dump()),
+        pickup=request.pickup.build_stop(),
+        dropoff=request.dropoff.build_stop(),
     )
     if order.arriving_flight:
         order.scheduled_pickup_at = calculate_pickup_time(
@@ -58,6 +59,7 @@ def build_order(session: Session, request: CreateOrderRequest) -> Order:
             message = "a reservation without an arriving flight needs a pick-up time"
             raise InvalidFieldError("scheduledPickupAt", "missing", message)
         order.scheduled_pickup_at = get_current_time()
+    validate_stops(order)
     validate_pickup_time(order)
     return order
 

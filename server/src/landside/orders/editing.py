@@ -3,12 +3,11 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from landside.context import AppContext
-from landside.dispatch.expiry import end_order_offers
+from landside.dispatch.expiry import restart_dispatch
 from landside.drivers.queries import get_driver
 from landside.errors import InvalidFieldError
 from landside.events.schemas import OrderChange
 from landside.flights.service import get_booked_flight
-from landside.geometry import Point
 from landside.orders.assignment import check_seats
 from landside.orders.booking import DERIVED_FIELDS, set_trip_estimate
 from landside.orders.enums import FINAL_STATUSES
@@ -20,11 +19,13 @@ from landside.orders.itinerary import (
     change_terminal,
     validate_flight_direction,
     validate_pickup_time,
+    validate_stops,
     validate_terminal,
 )
-from landside.orders.models import Order, Stop
+from landside.orders.models import Order
 from landside.orders.operator_schemas import OrderPatch
 from landside.orders.queries import get_order, lock_order_and_driver
+from landside.orders.responses import build_order_details
 from landside.reservations.conflicts import update_conflicts
 from landside.routing.drive_times import Drive, estimate_drive
 
@@ -32,12 +33,14 @@ PRICE_FIELDS = ("fare_cents", "tolls_cents", "airport_fee_cents", "commission_ra
 
 
 def estimate_edited_drive(context: AppContext, order_id: UUID, patch: OrderPatch) -> Drive | None:
-    if patch.pickup is None and patch.dropoff is None:
-        return None
+    """Return the drive between the patched stops, or None if the patch moves neither."""
     with context.begin_transaction() as session:
         order = get_order(session, order_id)
-    pickup, dropoff = patch.pickup or order.pickup, patch.dropoff or order.dropoff
-    return estimate_drive(context, Point(pickup.lat, pickup.lng), Point(dropoff.lat, dropoff.lng))
+    pickup = patch.pickup.build_stop() if patch.pickup else order.pickup
+    dropoff = patch.dropoff.build_stop() if patch.dropoff else order.dropoff
+    if (pickup.point, dropoff.point) == (order.pickup.point, order.dropoff.point):
+        return None
+    return estimate_drive(context, pickup.point, dropoff.point)
 
 
 def check_is_editable(order: Order, patch: OrderPatch) -> None:
@@ -53,10 +56,11 @@ def edit_stops(session: Session, order: Order, patch: OrderPatch, drive: Drive |
         validate_terminal(order.airport, patch.terminal)
         change_terminal(session, order, patch.terminal)
     if patch.pickup:
-        order.pickup = Stop(**patch.pickup.model_dump())
+        order.pickup = patch.pickup.build_stop()
     if patch.dropoff:
-        order.dropoff = Stop(**patch.dropoff.model_dump())
+        order.dropoff = patch.dropoff.build_stop()
     if drive:
+        validate_stops(order)
         set_trip_estimate(order, drive, patch.estimated_trip_minutes)
     elif patch.estimated_trip_minutes:
         order.estimated_trip_minutes = patch.estimated_trip_minutes
@@ -72,7 +76,6 @@ def edit_pickup_time(order: Order, patch: OrderPatch) -> None:
         )
     if patch.flight or patch.scheduled_pickup_at:
         validate_pickup_time(order)
-    order.last_notified_pickup_at = order.scheduled_pickup_at
 
 
 def edit_order(session: Session, order_id: UUID, patch: OrderPatch, drive: Drive | None) -> Order:
@@ -81,11 +84,10 @@ def edit_order(session: Session, order_id: UUID, patch: OrderPatch, drive: Drive
         # A flight is locked before any order, as in the flight feed.
         unlocked_order = get_order(session, order_id)
         validate_flight_direction(patch.flight, unlocked_order.direction)
-        flight = get_booked_flight(session, unlocked_order.airport, patch.flight)
+        flight = get_booked_flight(session, unlocked_order.airport, patch.flight, order_id)
     order = lock_order_and_driver(session, order_id)
     check_is_editable(order, patch)
-    if not patch.model_fields_set:
-        return order
+    previous_details = build_order_details(order, is_masked=False)
 
     for name, value in patch.get_changes().items():
         if name not in DERIVED_FIELDS | {"terminal"}:
@@ -101,8 +103,11 @@ def edit_order(session: Session, order_id: UUID, patch: OrderPatch, drive: Drive
     if order.driver_id and patch.passengers:
         check_seats(order, get_driver(session, order.driver_id))
 
-    # A pending offer shows the old details, so it must not be accepted.
-    end_order_offers(session, order.id)
+    # A retried request tells the driver nothing twice.
+    if build_order_details(order, is_masked=False) == previous_details:
+        return order
+    restart_dispatch(session, order)
+    order.last_notified_pickup_at = order.scheduled_pickup_at
     record_order_change(session, order, OrderChange.EDITED)
     if flight and is_flight_replaced:
         hold_if_disrupted(session, order, flight)

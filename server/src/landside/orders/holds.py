@@ -1,12 +1,12 @@
 from sqlalchemy.orm import Session
 
 from landside.clock import get_current_time
-from landside.dispatch.expiry import end_order_offers
+from landside.dispatch.expiry import restart_dispatch
 from landside.events.schemas import OrderChange
 from landside.flights.models import Flight, FlightStatus
 from landside.operators.alerts import create_alert
 from landside.operators.models import AlertKind
-from landside.orders.assignment import record_interruption, reset_stages
+from landside.orders.assignment import reset_stages
 from landside.orders.enums import (
     IN_PROGRESS_STATUSES,
     HoldReason,
@@ -14,6 +14,7 @@ from landside.orders.enums import (
     OrderStatus,
 )
 from landside.orders.events import record_order_change
+from landside.orders.interruptions import record_interruption
 from landside.orders.models import Order
 from landside.reservations.conflicts import update_conflicts
 
@@ -32,7 +33,7 @@ def hold_if_disrupted(session: Session, order: Order, flight: Flight) -> bool:
     if order.status in IN_PROGRESS_STATUSES:
         record_interruption(session, order, InterruptionReason.HELD)
         reset_stages(order, OrderStatus.ASSIGNED)
-    end_order_offers(session, order.id)
+    restart_dispatch(session, order)
     record_order_change(session, order, OrderChange.HELD)
     create_alert(
         session,
@@ -49,7 +50,6 @@ def release_hold(session: Session, order: Order) -> None:
         return
     order.hold_reason = None
     order.hold_released_at = get_current_time()
-    order.dispatch_started_at = None
     order.last_notified_pickup_at = order.scheduled_pickup_at
     record_order_change(session, order, OrderChange.HOLD_RELEASED)
     update_conflicts(session, order.driver_id)

@@ -9,6 +9,7 @@ from landside.clock import get_current_time
 from landside.errors import InvalidFieldError
 from landside.flights.models import Flight, FlightMovement
 from landside.flights.schemas import BookedFlight
+from landside.geometry import calculate_distance_km
 from landside.operators.alerts import create_alert
 from landside.operators.models import AlertKind
 from landside.orders.enums import Direction
@@ -18,6 +19,8 @@ DOMESTIC_CLEARANCE_TIME = timedelta(minutes=20)
 INTERNATIONAL_CLEARANCE_TIME = timedelta(minutes=40)
 # A booking can follow a landing, but an older pick-up is a mistyped date.
 MAX_PICKUP_AGE = timedelta(hours=12)
+# A stop within this distance of a terminal is at the airport.
+AIRPORT_RADIUS_KM = 3
 FLIGHT_MOVEMENTS = {
     Direction.FROM_AIRPORT: FlightMovement.ARRIVAL,
     Direction.TO_AIRPORT: FlightMovement.DEPARTURE,
@@ -39,6 +42,24 @@ def validate_flight_direction(flight: BookedFlight, direction: Direction) -> Non
     if flight.movement != FLIGHT_MOVEMENTS[direction]:
         message = f"direction={direction} needs a scheduled {FLIGHT_MOVEMENTS[direction]}"
         raise InvalidFieldError("flight", "wrong_flight_direction", message)
+
+
+def is_at_airport(stop: Stop, airport: Airport) -> bool:
+    return any(
+        calculate_distance_km(stop.point, terminal.pickup_point) <= AIRPORT_RADIUS_KM
+        for terminal in airport.terminals
+    )
+
+
+def validate_stops(order: Order) -> None:
+    """Refuse swapped stops: the airport's stop is never masked, so it must not be a home."""
+    airport_stop, passenger_stop = order.pickup, order.dropoff
+    if order.direction == Direction.TO_AIRPORT:
+        airport_stop, passenger_stop = passenger_stop, airport_stop
+    airport = order.airport
+    if is_at_airport(passenger_stop, airport) and not is_at_airport(airport_stop, airport):
+        message = f"pickup and dropoff are reversed for direction={order.direction}"
+        raise InvalidFieldError("direction", "stops_reversed", message)
 
 
 def validate_pickup_time(order: Order) -> None:

@@ -11,7 +11,6 @@ from landside.dispatch.service import dispatch_after_commit
 from landside.drivers.models import Driver
 from landside.errors import NotFoundError, describe_errors
 from landside.fields import ShortText, Timestamp
-from landside.geometry import Point
 from landside.operators.audit import record_audit
 from landside.operators.dependencies import OperatorKey, create_operator_router
 from landside.orders import assignment, booking, editing, holds, settlement
@@ -58,8 +57,8 @@ def create_order(
     request: CreateOrderRequest, response: Response, context: Context, api_key: OperatorKey
 ) -> OperatorOrderResponse:
     """Store the order and dispatch it if it is due. A repeated reference changes nothing."""
-    pickup, dropoff = request.pickup, request.dropoff
-    drive = estimate_drive(context, Point(pickup.lat, pickup.lng), Point(dropoff.lat, dropoff.lng))
+    pickup, dropoff = request.pickup.build_stop(), request.dropoff.build_stop()
+    drive = estimate_drive(context, pickup.point, dropoff.point)
     with context.begin_transaction() as session:
         if existing_order := booking.find_booked_order(session, request.booking_reference):
             response.status_code = 200

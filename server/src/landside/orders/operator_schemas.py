@@ -6,15 +6,25 @@ from pydantic import Field
 
 from landside.airports.schemas import AirportCode, TerminalCode
 from landside.dispatch.schemas import OfferRecord
-from landside.fields import Cents, LineText, LongText, PhoneNumber, ShortText, Timestamp
+from landside.fields import (
+    BLANK_AS_NONE,
+    Cents,
+    LineText,
+    LongText,
+    PhoneNumber,
+    ShortText,
+    Timestamp,
+)
 from landside.flights.schemas import BookedFlight
 from landside.orders.enums import Direction, InterruptionReason, OrderType
+from landside.orders.models import Stop
 from landside.orders.schemas import OrderDetails
 from landside.schemas import ApiModel, PatchModel, PointRequest, RequestModel
 
 PassengerCount = Annotated[int, Field(strict=True, ge=1, le=24)]
 BagCount = Annotated[int, Field(strict=True, ge=0, le=50)]
 TripMinutes = Annotated[int, Field(strict=True, ge=1, le=24 * 60)]
+Notes = Annotated[LongText | None, BLANK_AS_NONE]
 CommissionRate = Annotated[int, Field(strict=True, ge=0, le=10_000)]
 
 
@@ -22,17 +32,20 @@ class StopRequest(PointRequest):
     address: LineText
     suburb: ShortText
 
+    def build_stop(self) -> Stop:
+        return Stop(self.address, self.suburb, self.lat, self.lng)
+
 
 class CreateOrderRequest(RequestModel):
     booking_reference: ShortText
     type: OrderType
     direction: Direction
     airport_code: AirportCode
-    terminal: TerminalCode | None = None
+    terminal: Annotated[TerminalCode | None, BLANK_AS_NONE] = None
     pickup: StopRequest
     dropoff: StopRequest
     flight: BookedFlight | None = None
-    scheduled_pickup_at: Timestamp | None = Field(
+    scheduled_pickup_at: Annotated[Timestamp | None, BLANK_AS_NONE] = Field(
         None, description="An arriving flight sets this instead. An immediate order's is now."
     )
     estimated_trip_minutes: TripMinutes | None = Field(
@@ -42,7 +55,7 @@ class CreateOrderRequest(RequestModel):
     passenger_phone: PhoneNumber
     passengers: PassengerCount
     bags: BagCount
-    notes: LongText | None = None
+    notes: Notes = None
     fare_cents: Cents
     tolls_cents: Cents
     airport_fee_cents: Cents
@@ -62,7 +75,7 @@ class OrderPatch(PatchModel):
     passenger_phone: PhoneNumber | None = None
     passengers: PassengerCount | None = None
     bags: BagCount | None = None
-    notes: LongText | None = None
+    notes: Notes = None
     fare_cents: Cents | None = None
     tolls_cents: Cents | None = None
     airport_fee_cents: Cents | None = None

@@ -12,7 +12,6 @@ from landside.config import Settings
 from landside.dispatch.expiry import end_order_offers
 from landside.earnings.ledger import record_earning
 from landside.events.schemas import OrderChange
-from landside.orders.assignment import record_interruption
 from landside.orders.deadlines import get_earliest_no_show
 from landside.orders.enums import (
     IN_PROGRESS_STATUSES,
@@ -22,6 +21,7 @@ from landside.orders.enums import (
 )
 from landside.orders.errors import InvalidOrderStatusError, InvalidStageError, NoShowTooEarlyError
 from landside.orders.events import record_order_change
+from landside.orders.interruptions import record_interruption
 from landside.orders.models import Order
 from landside.orders.pricing import calculate_waiting_cents
 from landside.orders.waiting import create_waiting_alerts

@@ -1,7 +1,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from landside.clock import get_current_time
@@ -10,8 +9,6 @@ from landside.dispatch.expiry import end_driver_offer
 from landside.drivers.licence import check_licence
 from landside.drivers.models import Driver
 from landside.drivers.queries import lock_driver
-from landside.operators.alerts import create_alert
-from landside.operators.models import AlertKind
 from landside.orders.assignment import check_not_held
 from landside.orders.deadlines import get_earliest_start
 from landside.orders.enums import IN_PROGRESS_STATUSES, OrderStatus, Stage
@@ -21,7 +18,8 @@ from landside.orders.errors import (
     TripInProgressError,
     TripInterruptedError,
 )
-from landside.orders.models import InterruptedTrip, Order, StageTimes
+from landside.orders.interruptions import alert_if_boarded, find_interrupted_trip
+from landside.orders.models import Order, StageTimes
 from landside.orders.queries import build_not_found_error, find_trip_in_progress, lock_order
 from landside.orders.schemas import StageRequest
 from landside.orders.settlement import end_order
@@ -74,33 +72,6 @@ def advance_trip(session: Session, order: Order, request: StageRequest) -> None:
         create_waiting_alerts(session, order)
 
 
-def find_interrupted_trip(
-    session: Session, order_id: UUID, driver_id: UUID
-) -> InterruptedTrip | None:
-    return session.scalar(
-        select(InterruptedTrip)
-        .where(InterruptedTrip.order_id == order_id, InterruptedTrip.driver_id == driver_id)
-        .order_by(InterruptedTrip.interrupted_at.desc())
-    )
-
-
-def record_interrupted_stage(
-    session: Session, order: Order, trip: InterruptedTrip, request: StageRequest
-) -> None:
-    if get_stage_time(trip, request.stage) is None:
-        record_stage_time(trip, request)
-    if trip.on_board_at:
-        create_alert(
-            session,
-            AlertKind.TRIP_NEEDS_SETTLEMENT,
-            f"The passenger of order {order.booking_reference} boarded, but the order was "
-            f"{trip.reason}. Settle the driver's pay with a ledger adjustment",
-            order_id=order.id,
-            driver_id=trip.driver_id,
-            occurrence=trip.id,
-        )
-
-
 def apply_stage(
     context: AppContext, order_id: UUID, driver_id: UUID, request: StageRequest
 ) -> Order:
@@ -122,7 +93,9 @@ def apply_stage(
             raise InvalidStageError(f"stage={request.stage} cannot follow status={order.status}")
         if trip is None:
             raise build_not_found_error(order_id)
-        record_interrupted_stage(session, order, trip, request)
+        if get_stage_time(trip, request.stage) is None:
+            record_stage_time(trip, request)
+        alert_if_boarded(session, order, trip)
 
     # Raised after the commit, so that the stage stays stored.
     raise TripInterruptedError(

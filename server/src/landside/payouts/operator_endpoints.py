@@ -23,6 +23,7 @@ from landside.payouts.responses import build_payout_response
 from landside.payouts.schemas import BatchRequest, BatchResponse, FailureRequest, PayoutResponse
 from landside.payouts.transitions import mark_failed
 from landside.schemas import Page
+from landside.storage.transfers import build_download_response
 
 BATCH_ERRORS = describe_errors(NotFoundError, BatchClosedError)
 
@@ -104,8 +105,7 @@ def download_payout_batch(batch_id: UUID, context: Context, api_key: OperatorKey
         content = batches.read_batch_file(context.settings, batch)
         record_audit(session, api_key, "download_batch", batch.id)
     file_name = f"landside-{batch.processing_date}-{batch.id.hex[:8]}.aba"
-    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
-    return PlainTextResponse(content, headers=headers)
+    return build_download_response(content, "text/plain", file_name)
 
 
 @operator_router.post("/payout-batches/{batch_id}/confirm", responses=BATCH_ERRORS)
