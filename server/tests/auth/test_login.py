@@ -7,13 +7,9 @@ from sqlalchemy import select
 from landside.auth.service import ADDRESS_LOGIN_LIMIT
 from landside.drivers.models import Driver, DriverStatus
 from landside.main import create_app
+from tests.support.auth import log_in
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import PASSWORD
-
-
-def log_in(client, email, password=PASSWORD):
-    body = {"email": email, "password": password, "deviceId": "device-b"}
-    return client.post("/auth/login", json=body)
 
 
 def fail_logins(client, email, count=5):

@@ -3,17 +3,12 @@ from datetime import timedelta
 import pytest
 from jose import jwt
 
+from tests.support.auth import log_in
 from tests.support.concurrency import run_concurrently
-from tests.support.factories import PASSWORD
 
 
 def refresh(client, token):
     return client.post("/auth/refresh", json={"refreshToken": token})
-
-
-def log_in_on_second_device(client, driver):
-    body = {"email": driver.email, "password": PASSWORD, "deviceId": "device-b"}
-    client.post("/auth/login", json=body).raise_for_status()
 
 
 def test_refresh_returns_a_working_access_token(client, driver):
@@ -52,20 +47,20 @@ def test_token_signed_with_another_secret_is_refused(driver):
 
 
 def test_replaced_session_fails_on_http(client, driver):
-    log_in_on_second_device(client, driver)
+    log_in(client, driver.email).raise_for_status()
 
     assert driver.get("/me").json()["code"] == "session_replaced"
 
 
 def test_replaced_session_fails_on_refresh(client, driver):
-    log_in_on_second_device(client, driver)
+    log_in(client, driver.email).raise_for_status()
 
     assert refresh(client, driver.refresh_token).json()["code"] == "session_replaced"
 
 
 def test_replaced_session_gets_no_offers(client, factory, driver):
     driver.go_online()
-    log_in_on_second_device(client, driver)
+    log_in(client, driver.email).raise_for_status()
 
     assert factory.create_order()["status"] == "open"
 

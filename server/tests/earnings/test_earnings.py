@@ -1,10 +1,11 @@
 from datetime import datetime, timedelta
 
 import pytest
-from sqlalchemy import event, text
+from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError
 
 from tests.support.payouts import add_bank_account, adjust_balance, create_payout
+from tests.support.queries import count_queries
 
 
 @pytest.fixture
@@ -16,13 +17,6 @@ def complete_trip_at(factory, driver, clock):
         return factory.create_trip(trip_driver, "completed")
 
     return complete_trip
-
-
-def count_queries(context, function):
-    statements = []
-    event.listen(context.engine, "before_cursor_execute", lambda *args: statements.append(args[2]))
-    function()
-    return len(statements)
 
 
 def test_new_driver_has_no_entries(driver):

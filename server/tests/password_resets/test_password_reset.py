@@ -8,6 +8,7 @@ from landside.models import metadata
 from landside.password_resets.models import PasswordReset
 from landside.password_resets.service import ADDRESS_RESET_LIMIT, CODE_TTL, MAX_FAILURE_COUNT
 from landside.password_resets.tasks import delete_expired_resets
+from tests.support.auth import log_in
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import PASSWORD
 from tests.support.mail import deliver_mail
@@ -23,10 +24,6 @@ def request_reset(client, email):
 def confirm_reset(client, email, code, password=NEW_PASSWORD):
     body = {"email": email, "code": code, "password": password}
     return client.post("/auth/password-reset/confirm", json=body)
-
-
-def log_in(client, email, password):
-    return client.post("/auth/login", json={"email": email, "password": password, "deviceId": "b"})
 
 
 def request_code(context, client, email):

@@ -1,10 +1,10 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import event
 
 from tests.support.clock import format_local_time
 from tests.support.flights import build_arrival, send_update
+from tests.support.queries import count_queries
 
 
 def list_open(driver, **params):
@@ -13,18 +13,6 @@ def list_open(driver, **params):
 
 def list_open_ids(driver, **params):
     return [order["id"] for order in list_open(driver, **params)]
-
-
-def count_queries(context, function):
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_rest):
-        statements.append(statement)
-
-    event.listen(context.engine, "before_cursor_execute", record_statement)
-    function()
-    event.remove(context.engine, "before_cursor_execute", record_statement)
-    return len(statements)
 
 
 def test_list_is_sorted_by_pickup_time(factory, driver):

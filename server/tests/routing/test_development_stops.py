@@ -1,17 +1,14 @@
-import json
-
 import pytest
 
-from dev.settings import PROJECT_ROOT
+from dev.stops import ADDRESSES, TERMINALS
 from landside.geometry import Point, calculate_distance_km
 from landside.routing.shape import RouteShape
 from tests.support.roads import AIRPORT, get_directions
 
-STOPS = json.loads((PROJECT_ROOT / "dev/routing/stops.json").read_text())
-TERMINAL_STOPS = [item[kind] for item in STOPS["terminals"] for kind in ("pickup", "dropoff")]
+TERMINAL_STOPS = [item[kind] for item in TERMINALS for kind in ("pickup", "dropoff")]
 
 
-@pytest.mark.parametrize("stop", STOPS["addresses"] + TERMINAL_STOPS)
+@pytest.mark.parametrize("stop", ADDRESSES + TERMINAL_STOPS)
 def test_stop_is_on_road_that_leads_to_airport_and_back(context, stop):
     point = Point(stop["lat"], stop["lng"])
 

@@ -7,7 +7,7 @@ from landside.locations.store import save_fixes
 from landside.sockets import server
 from landside.sockets.connection import MAX_EVENTS_PER_WINDOW
 from tests.support.api_clients import NEAR_AIRPORT
-from tests.support.factories import PASSWORD
+from tests.support.auth import log_in
 
 
 @pytest.fixture
@@ -21,11 +21,6 @@ def flushed(monkeypatch):
 
     monkeypatch.setattr(server, "save_fixes", save_and_signal)
     return event
-
-
-def replace_session(client, driver):
-    body = {"email": driver.email, "password": PASSWORD, "deviceId": "device-b"}
-    client.post("/auth/login", json=body).raise_for_status()
 
 
 def test_driver_online_over_the_socket_receives_an_offer(factory, driver, connect, flushed):
@@ -53,7 +48,7 @@ def test_handshake_without_a_valid_token_is_refused(connect, token):
 
 
 def test_handshake_of_a_replaced_session_is_refused(client, driver, connect):
-    replace_session(client, driver)
+    log_in(client, driver.email).raise_for_status()
 
     assert connect(driver.token).refusal_code == "session_replaced"
 
@@ -61,7 +56,7 @@ def test_handshake_of_a_replaced_session_is_refused(client, driver, connect):
 def test_login_on_another_replica_disconnects_the_first_phone(client, driver, connect):
     phone = connect(driver.token)
 
-    replace_session(client, driver)
+    log_in(client, driver.email).raise_for_status()
 
     phone.wait_for_disconnect()
     assert [name for name, _ in phone.events] == ["session_replaced"]
@@ -70,7 +65,7 @@ def test_login_on_another_replica_disconnects_the_first_phone(client, driver, co
 def test_replaced_socket_receives_no_later_event(client, factory, operator, driver, connect):
     order = factory.create_reservation(driver=driver)
     phone = connect(driver.token)
-    replace_session(client, driver)
+    log_in(client, driver.email).raise_for_status()
 
     operator.post(f"/operator/orders/{order['id']}/cancel")
 
