@@ -14,6 +14,7 @@ def upgrade() -> None:
         sa.Column("code", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("terminal_records", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.PrimaryKeyConstraint("code", name=op.f("pk_airports")),
     )
     op.create_table(
@@ -22,7 +23,14 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column(
             "role",
-            sa.Enum("operator", "flight_feed", name="apikeyrole", native_enum=False, length=40),
+            sa.Enum(
+                "operator",
+                "flight_feed",
+                "card_gateway",
+                name="apikeyrole",
+                native_enum=False,
+                length=40,
+            ),
             nullable=False,
         ),
         sa.Column("key_hash", sa.Text(), nullable=False),
@@ -379,21 +387,6 @@ def upgrade() -> None:
         ["driver_id"],
         unique=True,
         postgresql_where=sa.text("is_default"),
-    )
-    op.create_table(
-        "terminals",
-        sa.Column("airport_code", sa.Text(), nullable=False),
-        sa.Column("code", sa.Text(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("pickup_lat", sa.Double(), nullable=False),
-        sa.Column("pickup_lng", sa.Double(), nullable=False),
-        sa.Column("dropoff_lat", sa.Double(), nullable=False),
-        sa.Column("dropoff_lng", sa.Double(), nullable=False),
-        sa.Column("meeting_instructions", sa.Text(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["airport_code"], ["airports.code"], name=op.f("fk_terminals_airport_code")
-        ),
-        sa.PrimaryKeyConstraint("airport_code", "code", name=op.f("pk_terminals")),
     )
     op.create_table(
         "card_setups",
@@ -784,6 +777,8 @@ def upgrade() -> None:
                 "logout_during_trip",
                 "driver_details_changed",
                 "suspended_driver_has_order",
+                "payout_delayed",
+                "payout_conflict",
                 name="alertkind",
                 native_enum=False,
                 length=40,

@@ -1,25 +1,25 @@
+from dataclasses import dataclass
+from typing import Any
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, composite, mapped_column, relationship
+from pydantic import TypeAdapter
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
 
 from landside.database import Base
 from landside.geometry import Point
 
 
-class Terminal(Base):
-    __tablename__ = "terminals"
+@dataclass(frozen=True)
+class Terminal:
+    code: str
+    name: str
+    pickup_point: Point
+    dropoff_point: Point
+    meeting_instructions: str
 
-    airport_code: Mapped[str] = mapped_column(ForeignKey("airports.code"), primary_key=True)
-    code: Mapped[str] = mapped_column(primary_key=True)
-    name: Mapped[str]
-    pickup_point: Mapped[Point] = composite(
-        mapped_column("pickup_lat"), mapped_column("pickup_lng")
-    )
-    dropoff_point: Mapped[Point] = composite(
-        mapped_column("dropoff_lat"), mapped_column("dropoff_lng")
-    )
-    meeting_instructions: Mapped[str]
+
+terminals_adapter = TypeAdapter(list[Terminal])
 
 
 class Airport(Base):
@@ -28,9 +28,12 @@ class Airport(Base):
     code: Mapped[str] = mapped_column(primary_key=True)
     name: Mapped[str]
     time_zone: Mapped[str]
-    terminals: Mapped[list[Terminal]] = relationship(
-        cascade="all, delete-orphan", order_by=Terminal.code, lazy="selectin"
-    )
+    # A column, because a table would add a query to every read of an order.
+    terminal_records: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+
+    @property
+    def terminals(self) -> list[Terminal]:
+        return terminals_adapter.validate_python(self.terminal_records)
 
     @property
     def zone(self) -> ZoneInfo:

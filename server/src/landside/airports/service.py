@@ -1,11 +1,10 @@
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from landside.airports.models import Airport, Terminal
+from landside.airports.models import Airport
 from landside.airports.schemas import AirportRequest
 from landside.database import acquire_advisory_lock
 from landside.errors import InvalidFieldError
-from landside.geometry import Point
 
 
 def get_airport(session: Session, code: str, *, field: str = "airportCode") -> Airport:
@@ -23,17 +22,8 @@ def list_airports(session: Session) -> list[Airport]:
 
 def save_airport(session: Session, code: str, request: AirportRequest) -> Airport:
     acquire_advisory_lock(session, f"airport:{code}")
-    terminals = [
-        Terminal(
-            airport_code=code,
-            code=terminal.code,
-            name=terminal.name,
-            pickup_point=Point(**terminal.pickup_point.model_dump()),
-            dropoff_point=Point(**terminal.dropoff_point.model_dump()),
-            meeting_instructions=terminal.meeting_instructions,
-        )
-        for terminal in request.terminals
-    ]
+    terminals = sorted(request.terminals, key=lambda terminal: terminal.code)
+    records = [terminal.model_dump(by_alias=False) for terminal in terminals]
     return session.merge(
-        Airport(code=code, name=request.name, time_zone=request.time_zone, terminals=terminals)
+        Airport(code=code, name=request.name, time_zone=request.time_zone, terminal_records=records)
     )

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from landside.auth.errors import (
@@ -14,6 +14,8 @@ from landside.auth.tokens import DriverIdentity, TokenKind, decode_token
 from landside.clock import get_current_time
 from landside.context import AppContext
 from landside.errors import ApiError
+
+SESSION_BY_ID = select(DriverSession).where(DriverSession.id == bindparam("id"))
 
 
 def start_session(session: Session, driver_id: UUID, device_id: str) -> DriverIdentity:
@@ -45,7 +47,7 @@ def build_session_end_error(reason: SessionEndReason) -> ApiError:
 
 
 def get_active_session(session: Session, identity: DriverIdentity) -> DriverSession:
-    driver_session = session.get(DriverSession, identity.driver_session_id)
+    driver_session = session.scalar(SESSION_BY_ID, {"id": identity.driver_session_id})
     if driver_session is None:
         raise InvalidTokenError(f"session_id={identity.driver_session_id} does not exist")
     if driver_session.end_reason:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from landside.auth.sessions import get_active_session
@@ -23,6 +23,10 @@ from landside.orders.models import Order
 from landside.orders.queries import get_order, lock_order
 from landside.orders.responses import build_order_summary
 from landside.orders.stages import set_en_route
+
+PENDING_OFFER = select(Offer).where(
+    Offer.driver_id == bindparam("driver_id"), IS_PENDING, Offer.expires_at > bindparam("now")
+)
 
 
 class OfferExpiredError(ApiError):
@@ -47,11 +51,7 @@ def set_online(context: AppContext, identity: DriverIdentity, *, is_online: bool
 
 
 def find_pending_offer(session: Session, driver_id: UUID) -> OfferResponse | None:
-    offer = session.scalar(
-        select(Offer).where(
-            Offer.driver_id == driver_id, IS_PENDING, Offer.expires_at > get_current_time()
-        )
-    )
+    offer = session.scalar(PENDING_OFFER, {"driver_id": driver_id, "now": get_current_time()})
     if offer is None:
         return None
     summary = build_order_summary(get_order(session, offer.order_id))

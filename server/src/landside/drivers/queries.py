@@ -1,9 +1,17 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from landside.drivers.models import Driver
 from landside.errors import NotFoundError
+
+LOCKED_DRIVER = (
+    select(Driver)
+    .where(Driver.id == bindparam("id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def get_driver(session: Session, driver_id: UUID) -> Driver:
@@ -19,7 +27,4 @@ def lock_driver(session: Session, driver_id: UUID) -> Driver:
     Lock a driver before any of their orders. FOR NO KEY UPDATE lets other transactions still
     insert rows that refer to the driver.
     """
-    driver = session.get(
-        Driver, driver_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    return driver or get_driver(session, driver_id)
+    return session.scalar(LOCKED_DRIVER, {"id": driver_id}) or get_driver(session, driver_id)

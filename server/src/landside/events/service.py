@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, select, update
 from sqlalchemy.orm import Session
 
 from landside.auth.models import DriverSession
@@ -12,6 +12,25 @@ from landside.events.schemas import MAX_EVENT_BATCH_SIZE, EventPayload
 
 EVENT_RETENTION = timedelta(days=30)
 MIN_REDELIVERY_DELAY = timedelta(seconds=3)
+
+IS_UNDELIVERED_TO_RECIPIENT = and_(
+    DriverEvent.driver_id == bindparam("recipient_id"), DriverEvent.next_delivery_at.is_not(None)
+)
+STOP_DELIVERY = (
+    update(DriverEvent)
+    .where(
+        IS_UNDELIVERED_TO_RECIPIENT,
+        DriverEvent.id == any_(bindparam("event_ids", type_=ARRAY(Uuid))),
+    )
+    .values(next_delivery_at=None)
+    .execution_options(synchronize_session=False)
+)
+UNDELIVERED_EVENTS = (
+    select(DriverEvent)
+    .where(IS_UNDELIVERED_TO_RECIPIENT, DriverEvent.expires_at > bindparam("now"))
+    .order_by(DriverEvent.created_at)
+    .limit(MAX_EVENT_BATCH_SIZE)
+)
 
 
 def record_session_event(
@@ -68,22 +87,9 @@ def record_event(
 
 
 def stop_delivery(session: Session, driver_id: UUID, event_ids: list[UUID]) -> None:
-    session.execute(
-        update(DriverEvent)
-        .where(DriverEvent.driver_id == driver_id, DriverEvent.id.in_(event_ids))
-        .values(next_delivery_at=None)
-    )
+    session.execute(STOP_DELIVERY, {"recipient_id": driver_id, "event_ids": event_ids})
 
 
 def list_undelivered_events(session: Session, driver_id: UUID) -> list[DriverEvent]:
-    statement = (
-        select(DriverEvent)
-        .where(
-            DriverEvent.driver_id == driver_id,
-            DriverEvent.next_delivery_at.is_not(None),
-            DriverEvent.expires_at > get_current_time(),
-        )
-        .order_by(DriverEvent.created_at)
-        .limit(MAX_EVENT_BATCH_SIZE)
-    )
-    return list(session.scalars(statement))
+    parameters = {"recipient_id": driver_id, "now": get_current_time()}
+    return list(session.scalars(UNDELIVERED_EVENTS, parameters))

@@ -1,10 +1,16 @@
 import hashlib
 import secrets
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from landside.operators.models import ApiKey, ApiKeyRole
+
+ACTIVE_KEY = select(ApiKey).where(
+    ApiKey.key_hash == bindparam("key_hash"),
+    ApiKey.role == bindparam("role"),
+    ApiKey.revoked_at.is_(None),
+)
 
 
 def generate_key() -> str:
@@ -24,8 +30,4 @@ def store_api_key(session: Session, *, name: str, role: ApiKeyRole, key: str) ->
 
 
 def find_api_key(session: Session, key: str, role: ApiKeyRole) -> ApiKey | None:
-    return session.scalar(
-        select(ApiKey).where(
-            ApiKey.key_hash == hash_key(key), ApiKey.role == role, ApiKey.revoked_at.is_(None)
-        )
-    )
+    return session.scalar(ACTIVE_KEY, {"key_hash": hash_key(key), "role": role})

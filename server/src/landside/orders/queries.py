@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import Select, bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from landside.dispatch.models import Offer, OfferResult
@@ -13,17 +13,6 @@ from landside.orders.enums import (
 from landside.orders.models import IS_ACTIVE, IS_IN_PROGRESS, Order
 
 
-def build_not_found_error(order_id: UUID) -> NotFoundError:
-    return NotFoundError(f"order_id={order_id} does not exist")
-
-
-def get_order(session: Session, order_id: UUID) -> Order:
-    order = session.get(Order, order_id)
-    if order is None:
-        raise build_not_found_error(order_id)
-    return order
-
-
 def select_orders_for_update(*, skip_locked: bool = False) -> Select[Order]:
     return (
         select(Order)
@@ -32,9 +21,27 @@ def select_orders_for_update(*, skip_locked: bool = False) -> Select[Order]:
     )
 
 
+ORDER_BY_ID = select(Order).where(Order.id == bindparam("id"))
+LOCKED_ORDER = select_orders_for_update().where(Order.id == bindparam("id"))
+DRIVER_ORDERS = select(Order).where(Order.driver_id == bindparam("driver_id"))
+TRIP_IN_PROGRESS = DRIVER_ORDERS.where(IS_IN_PROGRESS)
+ACTIVE_ORDERS = DRIVER_ORDERS.where(IS_ACTIVE).order_by(Order.scheduled_pickup_at, Order.id)
+
+
+def build_not_found_error(order_id: UUID) -> NotFoundError:
+    return NotFoundError(f"order_id={order_id} does not exist")
+
+
+def get_order(session: Session, order_id: UUID) -> Order:
+    order = session.scalar(ORDER_BY_ID, {"id": order_id})
+    if order is None:
+        raise build_not_found_error(order_id)
+    return order
+
+
 def lock_order(session: Session, order_id: UUID) -> Order:
     """Serialise changes to one order and its offers."""
-    order = session.scalar(select_orders_for_update().where(Order.id == order_id))
+    order = session.scalar(LOCKED_ORDER, {"id": order_id})
     if order is None:
         raise build_not_found_error(order_id)
     return order
@@ -64,14 +71,9 @@ def get_visible_order(session: Session, order_id: UUID, driver_id: UUID) -> Orde
 
 
 def find_trip_in_progress(session: Session, driver_id: UUID) -> Order | None:
-    return session.scalar(select(Order).where(Order.driver_id == driver_id, IS_IN_PROGRESS))
+    return session.scalar(TRIP_IN_PROGRESS, {"driver_id": driver_id})
 
 
 def list_active_orders(session: Session, driver_id: UUID) -> list[Order]:
     """Return the driver's reservations and trip in progress, by pick-up time."""
-    statement = (
-        select(Order)
-        .where(Order.driver_id == driver_id, IS_ACTIVE)
-        .order_by(Order.scheduled_pickup_at, Order.id)
-    )
-    return list(session.scalars(statement))
+    return list(session.scalars(ACTIVE_ORDERS, {"driver_id": driver_id}))
