@@ -1,8 +1,8 @@
 const { expect, findLastMail, operator, test } = require('./support');
+const { clickButton } = require('./support/account');
 const {
   PAYOUTS_URL,
   addCard,
-  clickButton,
   confirmWithdrawal,
   openEarnings,
   submitBankAccount,

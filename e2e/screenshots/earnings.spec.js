@@ -2,8 +2,9 @@ const path = require('node:path');
 
 const { PROJECT_ROOT } = require('../../dev/scripts/stack');
 const { captureScreenshot, interceptNetwork, openTab, test } = require('../support');
+const { clickButton } = require('../support/account');
 const { API_URL } = require('../support/addresses');
-const { adjustBalance, clickButton, openEarnings } = require('../support/payouts');
+const { adjustBalance, openEarnings } = require('../support/payouts');
 
 const LONG_REASON =
   'Cleaning fee for the rear seats after the trip from Melbourne Airport, as agreed by phone with dispatch, less the share that the passenger has already paid';

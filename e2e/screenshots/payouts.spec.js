@@ -1,8 +1,8 @@
 const { captureScreenshot, interceptNetwork, test } = require('../support');
+const { clickButton } = require('../support/account');
 const { API_URL } = require('../support/addresses');
 const {
   PAYOUTS_URL,
-  clickButton,
   confirmWithdrawal,
   openEarnings,
   submitBankAccount,

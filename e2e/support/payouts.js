@@ -1,14 +1,12 @@
 // Steps that the earnings tests and their screenshots share.
 const { randomUUID } = require('node:crypto');
 
+const { clickButton } = require('./account');
 const { API_URL } = require('./addresses');
 const { createDriver, operator } = require('./backend');
 const { openTab, signIn } = require('./phone');
 
 const PAYOUTS_URL = `${API_URL}/payouts`;
-
-const clickButton = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' }).click();
 
 function adjustBalance(driver, amountCents, reason = 'Agreed with dispatch') {
   const headers = { 'Idempotency-Key': randomUUID() };
@@ -67,7 +65,6 @@ module.exports = {
   PAYOUTS_URL,
   addCard,
   adjustBalance,
-  clickButton,
   confirmWithdrawal,
   openEarnings,
   submitBankAccount,
