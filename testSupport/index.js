@@ -6,7 +6,8 @@ export { FakeApiError } from '../dev/fakes/api/errors';
 export { buildOffer } from '../dev/fakes/api/offers';
 export { buildFlight, buildOrder } from '../dev/fakes/api/orders';
 export { addMinutes, buildOpenReservation, buildReservation } from '../dev/fakes/api/reservations';
-export { sendCancellation, sendFlightDelay, sendOrderChange } from './orderEvents';
+export { sendCancellation, sendFlightDelay, sendOffer, sendOrderChange } from './orderEvents';
+export { createDeferred, waitForever } from './promises';
 export { getCurrentRoute, navigateTo, renderApp, renderWithOrders, restartApp } from './renderApp';
 export {
   advanceTime,

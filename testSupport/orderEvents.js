@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 
+import { buildOffer } from '../dev/fakes/api/offers';
 import { buildFlight } from '../dev/fakes/api/orders';
 import { addMinutes, buildReservation } from '../dev/fakes/api/reservations';
 import { advanceTime, TEST_START_TIME } from './testEnvironment';
@@ -57,4 +58,12 @@ export function sendCancellation(api) {
     cancellableUntil: null,
     recommendedDepartureAt: null,
   });
+}
+
+/** Sends an offer whose countdown starts now. Takes the overrides of `buildOffer`. */
+export async function sendOffer(api, overrides) {
+  api.state.offer = buildOffer({ sentAtMs: Date.now() + api.state.clockOffsetMs, ...overrides });
+  api.sendDriverEvent('offer', api.state.offer);
+  await advanceTime();
+  await advanceTime(1);
 }

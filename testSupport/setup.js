@@ -15,4 +15,7 @@ console.warn = (message, ...args) => {
   if (!String(message).startsWith('InteractionManager has been deprecated')) warn(message, ...args);
 };
 
+// Hermes has no plural rules, so on a phone i18next uses its built-in English rule.
+delete Intl.PluralRules;
+
 beforeEach(() => AsyncStorage.clear());

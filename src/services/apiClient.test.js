@@ -1,4 +1,4 @@
-import { advanceTime, FakeApiError, startTestServices } from '../../testSupport';
+import { advanceTime, createDeferred, FakeApiError, startTestServices } from '../../testSupport';
 import { apiClient } from './apiClient';
 import { signIn } from './authentication';
 import { fetchDriver } from './driverApi';
@@ -107,19 +107,34 @@ describe('an expired access token', () => {
   });
 });
 
-test("a late session_ended response to an earlier session's request is ignored", async () => {
-  const { api } = await startTestServices();
-  let rejectResponse;
-  api.setHandler('GET /me', () => new Promise((_resolve, reject) => (rejectResponse = reject)));
-  const request = fetchDriver().catch(() => {});
-  await advanceTime();
-  await endSession();
-  await signIn({ email: api.state.driver.email, password: api.state.password });
+describe('a response that arrives after the next sign-in', () => {
+  async function startRequestInEarlierSession() {
+    const { api } = await startTestServices();
+    const response = createDeferred();
+    api.setHandler('GET /me', () => response.promise);
+    const result = fetchDriver().catch((error) => error.code);
+    await advanceTime();
+    await endSession();
+    await signIn({ email: api.state.driver.email, password: api.state.password });
+    return { api, response, result };
+  }
 
-  rejectResponse(new FakeApiError(401, 'session_ended'));
-  await request;
+  test('does not end the new session', async () => {
+    const { response, result } = await startRequestInEarlierSession();
 
-  expect(isSignedIn()).toBe(true);
+    response.reject(new FakeApiError(401, 'session_ended'));
+    await result;
+
+    expect(isSignedIn()).toBe(true);
+  });
+
+  test("does not deliver the earlier session's data", async () => {
+    const { api, response, result } = await startRequestInEarlierSession();
+
+    response.resolve(api.state.driver);
+
+    expect(await result).toBe('session_ended');
+  });
 });
 
 test('a response corrects the clock of a phone that is 10 minutes behind', async () => {

@@ -2,9 +2,6 @@ import { apiClient } from './apiClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-// Logout completes on the phone whether or not the server answers, so it waits only briefly.
-const LOGOUT_TIMEOUT_MS = 3000;
-
 /**
  * @param {Schemas['LoginRequest']} body
  * @returns {Promise<Schemas['LoginResponse']>}
@@ -13,7 +10,11 @@ export function postLogin(body) {
   return apiClient.post('/auth/login', body, { isPublic: true });
 }
 
-/** @returns {Promise<void>} */
-export function postLogout() {
-  return apiClient.post('/auth/logout', undefined, { timeout: LOGOUT_TIMEOUT_MS });
+/**
+ * @param {string} accessToken Passed in, because the phone has already deleted its credentials.
+ * @returns {Promise<void>}
+ */
+export function postLogout(accessToken) {
+  const headers = { Authorization: `Bearer ${accessToken}` };
+  return apiClient.post('/auth/logout', undefined, { isPublic: true, headers });
 }

@@ -1,8 +1,12 @@
 import { createEmitter } from '../utils/createEmitter';
+import { postRefresh } from './apiClient';
 import { postLogin, postLogout } from './authApi';
-import { getOrCreateDeviceId } from './credentials';
+import { getCredentials, getOrCreateDeviceId } from './credentials';
 import { reportError } from './errorReporting';
-import { beginSession, endSession, markLoggingOut } from './session';
+import { beginSession, endSession, isSignedIn } from './session';
+
+// An upload's own timeout is up to 2 minutes, which is too long to wait for a logout.
+const FLUSH_TIMEOUT_MS = 5000;
 
 const flushEmitter = createEmitter();
 
@@ -19,14 +23,30 @@ export function onBeforeLogout(flush) {
   return flushEmitter.subscribe(flush);
 }
 
-/** Resolves to whether every pending upload reached the server. */
-export async function flushPendingUploads() {
-  const results = await Promise.allSettled(flushEmitter.emit());
-  return results.every((result) => result.status === 'fulfilled');
+/** Resolves to whether every pending upload reached the server within `FLUSH_TIMEOUT_MS`. */
+export function flushPendingUploads() {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(false), FLUSH_TIMEOUT_MS);
+    Promise.allSettled(flushEmitter.emit()).then((results) => {
+      clearTimeout(timer);
+      resolve(results.every(({ status }) => status === 'fulfilled'));
+    });
+  });
 }
 
+async function endServerSession({ accessToken, refreshToken }) {
+  try {
+    await postLogout(accessToken);
+  } catch (error) {
+    if (error.code !== 'invalid_token') throw error;
+    const tokens = await postRefresh(refreshToken);
+    await postLogout(tokens.accessToken);
+  }
+}
+
+/** Ends the session on the phone at once, without waiting for the server's response. */
 export async function logOut() {
-  markLoggingOut();
-  await postLogout().catch(reportError);
+  if (!isSignedIn()) return;
+  endServerSession(getCredentials()).catch(reportError);
   await endSession();
 }

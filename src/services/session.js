@@ -19,7 +19,6 @@ export const sessionStore = createStore({ status: 'restoring' });
 
 const sessionEndEmitter = createEmitter();
 let sessionCount = 0;
-let isLoggingOut = false;
 let teardown = Promise.resolve();
 
 export function isSignedIn() {
@@ -37,7 +36,6 @@ export function onSessionEnd(handler) {
 
 function markSignedIn() {
   sessionCount += 1;
-  isLoggingOut = false;
   sessionStore.setState({ status: 'signed_in', sessionNumber: sessionCount });
 }
 
@@ -71,18 +69,10 @@ export async function beginSession({ accessToken, refreshToken, driver }) {
   markSignedIn();
 }
 
-/** The server confirms a logout with `session_ended`, which Sign-in must not then explain. */
-export function markLoggingOut() {
-  isLoggingOut = true;
-}
-
 /** The one teardown, for logout, replacement and suspension. A failed step stops no other step. */
 export function endSession(endReason) {
   if (isSignedIn()) {
-    sessionStore.setState({
-      status: 'signed_out',
-      endReason: isLoggingOut ? undefined : endReason,
-    });
+    sessionStore.setState({ status: 'signed_out', endReason });
     teardown = Promise.all([
       deleteCredentials().catch(reportError),
       deleteQueryCache().catch(reportError),

@@ -28,9 +28,7 @@ async function recordInterruption(order, { reason, needsSettlement }) {
 
 async function sendStageRequest({ order, stage, occurredAt }) {
   try {
-    const updatedOrder = await postStage(order.id, { stage, occurredAt });
-    if (!isSignedIn()) return;
-    cacheOrder(updatedOrder);
+    cacheOrder(await postStage(order.id, { stage, occurredAt }));
     if (unsettledTripStore.getState()) await unsettledTripStore.clear();
     if (stage === 'completed') queryClient.invalidateQueries();
   } catch (error) {

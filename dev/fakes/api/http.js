@@ -13,10 +13,10 @@ function findRoute(handlers, requestLine) {
 
 /** An axios adapter that answers from `handlers` and appends each request to `requests`. */
 export function createHttpAdapter({ state, handlers, requests }) {
-  async function runHandler({ method, url, data, headers, params: query = {} }) {
+  async function runHandler({ method, url, data, headers, params: query = {}, onUploadProgress }) {
     const { route, params } = findRoute(handlers, `${method.toUpperCase()} ${url}`);
     const body = typeof data === 'string' ? JSON.parse(data) : data;
-    const request = { route, params, query, body, headers };
+    const request = { route, params, query, body, headers, onUploadProgress };
     requests.push(request);
     try {
       if (!PUBLIC_PATH_PATTERN.test(url)) {

@@ -1,3 +1,4 @@
+import { FakeApiError } from './errors';
 import { createHttpAdapter } from './http';
 import { createInitialState, defaultHandlers } from './resources';
 import { createFakeSocket } from './socket';
@@ -21,6 +22,16 @@ export function createFakeApi() {
     setHandler(route, handler) {
       handlers[route] = handler;
     },
+    setError(route, status, code, fields) {
+      handlers[route] = () => Promise.reject(new FakeApiError(status, code, fields));
+    },
+
+    /** Holds each response of `route` until `promise` resolves. */
+    delayResponses(route, promise) {
+      const handler = handlers[route];
+      handlers[route] = (request) => promise.then(() => handler(request));
+    },
+
     getRequests: (route) => requests.filter((request) => request.route === route),
     isSocketConnected: () => socket?.connected ?? false,
     setIsReachable(isReachable) {

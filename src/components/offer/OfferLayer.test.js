@@ -4,26 +4,19 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import {
   advanceTime,
-  buildOffer,
   FakeApiError,
   getCurrentRoute,
   navigateTo,
   pressButton,
   renderApp,
   restartApp,
+  sendOffer,
 } from '../../../testSupport';
 
 const ACCEPT_ROUTE = 'POST /offers/{offerId}/accept';
 const DECLINE_ROUTE = 'POST /offers/{offerId}/decline';
 
 const queryAcceptButton = () => screen.queryByRole('button', { name: 'Accept' });
-
-async function sendOffer(api, overrides) {
-  api.state.offer = buildOffer({ sentAtMs: Date.now() + api.state.clockOffsetMs, ...overrides });
-  api.sendDriverEvent('offer', api.state.offer);
-  await advanceTime();
-  await advanceTime(1);
-}
 
 function renderOnline({ clockOffsetMs = 0 } = {}) {
   return renderApp({
