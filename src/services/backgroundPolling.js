@@ -5,17 +5,29 @@ import { reportError } from './errorReporting';
 import { synchronizeReminders } from './reminders';
 import { getScheduledOrders, onScheduleChange, refetchSchedule } from './schedule';
 import { onSessionEnd, sessionStore } from './session';
+import { flushStageQueue, stageRequestsStore } from './stageQueue';
+
+/** Undefined until the schedule has loaded. */
+function isTaskRequired() {
+  if (sessionStore.getState().status === 'signed_out') return false;
+  // Location updates stop with an offline driver's last trip, whose stages may still be unsent.
+  if (stageRequestsStore.getState().length > 0) return true;
+  const orders = getScheduledOrders();
+  return orders && orders.length > 0;
+}
 
 async function updateRegistration() {
   const { backgroundTask } = getAdapters();
-  const orders = sessionStore.getState().status === 'signed_out' ? [] : getScheduledOrders();
-  if (orders) await (orders.length > 0 ? backgroundTask.register() : backgroundTask.unregister());
+  const isRequired = isTaskRequired();
+  if (isRequired === undefined) return;
+  await (isRequired ? backgroundTask.register() : backgroundTask.unregister());
 }
 
-/** The periodic task. It can be the only code that runs in a headless launch. */
-async function pollSchedule() {
+/** This can be the only code that runs in a headless launch. */
+async function runPeriodicTask() {
   try {
     await pollDriverEvents();
+    await flushStageQueue();
     await refetchSchedule();
     await synchronizeReminders();
     await updateRegistration();
@@ -26,12 +38,13 @@ async function pollSchedule() {
   }
 }
 
-/** Asks the system to wake the app for events while the driver has reservations. */
+/** Asks the system to wake the app while the driver has reservations or unsent stages. */
 export function startBackgroundPolling({ appState, backgroundTask }) {
-  backgroundTask.define(pollSchedule);
+  backgroundTask.define(runPeriodicTask);
   return combineSubscriptions([
     // In the background the task may be running, and it updates its registration when it ends.
     onScheduleChange(() => appState.isForeground() && updateRegistration()),
+    appState.subscribe((isForeground) => isForeground || updateRegistration().catch(reportError)),
     onSessionEnd(updateRegistration),
   ]);
 }

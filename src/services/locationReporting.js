@@ -8,6 +8,7 @@ import { postLocations } from './locationsApi';
 import { positionStore } from './position';
 import { isSignedIn } from './session';
 import { connectionStore, emitVolatile } from './socket';
+import { flushStageQueue } from './stageQueue';
 
 // Below the 5 s between background fixes, so that a slightly early fix is not skipped.
 const MIN_REPORT_INTERVAL_MS = 4000;
@@ -37,6 +38,8 @@ export async function reportPosition() {
   try {
     const { events } = await postLocations([position]);
     await receiveDriverEvents(events);
+    // Android runs no timer between background tasks, so the queue's own retry may be stalled.
+    await flushStageQueue();
   } catch (error) {
     reportError(error);
   }
