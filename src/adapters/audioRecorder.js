@@ -2,6 +2,8 @@ import { AudioModule, RecordingPresets, setAudioModeAsync } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { PLAYBACK_MODE } from './audioMode';
+
 // Mono AAC at 32 kbit/s is clear for speech, and 240 KB a minute. The system may empty the cache
 // directory, so files wait for their upload in the document directory.
 const RECORDING_OPTIONS = {
@@ -11,9 +13,6 @@ const RECORDING_OPTIONS = {
   bitRate: 32_000,
   directory: 'document',
 };
-
-// Each call of `setAudioModeAsync` replaces the whole mode.
-const PLAYBACK_MODE = { playsInSilentMode: true, interruptionMode: 'mixWithOthers' };
 
 // iOS moves the document directory on an app update, so only the part below it is stored.
 function toRelativePath(uri) {

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
@@ -23,7 +25,13 @@ export function ConfirmDialog({
   children,
 }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   useAnnouncement(isVisible && title);
+
+  // A portal is above every screen, so the dialog would cover the next one, such as Active Trip.
+  useEffect(() => {
+    return isVisible ? navigation.addListener('blur', () => onCancel()) : undefined;
+  }, [isVisible, navigation, onCancel]);
 
   // Callers clear the dialog's data as it closes, so an exit animation would show an empty dialog.
   if (!isVisible) return null;

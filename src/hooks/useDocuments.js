@@ -1,7 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { fetchDocuments, uploadDocument } from '../services/documentsApi';
+import { reportError } from '../services/errorReporting';
+import { useAdapters } from './useAdapters';
 
 const DOCUMENT_KINDS = ['licence', 'registration', 'insurance'];
 const QUERY_KEY = ['documents'];
@@ -17,14 +19,36 @@ export function useDocuments() {
   return useQuery({ queryKey: QUERY_KEY, queryFn: fetchDocuments, select: listEveryKind });
 }
 
-/** A mutation that takes a photo from the camera adapter, and its `progress` from 0 to 1. */
-export function useUploadDocument(kind) {
+/**
+ * The mutation that uploads `photo`, and its `progress` from 0 to 1. The upload continues after the
+ * caller unmounts, and still calls `onSuccess` or `onError`. The photo's file is deleted afterwards.
+ */
+export function useUploadDocument({ kind, photo, onSuccess, onError }) {
+  const { camera } = useAdapters();
   const queryClient = useQueryClient();
   const [progress, setProgress] = useState(0);
+  const requestRef = useRef(null);
+
+  // An identity document must not stay in the app's cache, whether it was sent or abandoned.
+  useEffect(() => {
+    return () => {
+      Promise.allSettled([requestRef.current])
+        .then(() => camera.deletePhoto(photo))
+        .catch(reportError);
+    };
+  }, [camera, photo]);
+
   const upload = useMutation({
-    mutationFn: (photo) => uploadDocument(kind, photo.file, setProgress),
-    onMutate: () => setProgress(0),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
+    mutationFn() {
+      setProgress(0);
+      requestRef.current = uploadDocument(kind, photo.file, setProgress);
+      return requestRef.current;
+    },
+    async onSuccess() {
+      await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+      onSuccess();
+    },
+    onError,
   });
   return { upload, progress };
 }

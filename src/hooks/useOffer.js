@@ -8,6 +8,7 @@ import { acceptOffer, declineOffer } from '../services/offersApi';
 import { queryKeys } from '../services/queryKeys';
 import { getServerTimeMs } from '../services/serverClock';
 import { showErrorToast } from '../utils/toast';
+import { useActiveOrder } from './useActiveOrder';
 import { useAdapters } from './useAdapters';
 import { useDriverState } from './useDriverState';
 
@@ -19,7 +20,9 @@ function getOfferRemainingMs(offer) {
 export function useOffer() {
   const { haptics } = useAdapters();
   const queryClient = useQueryClient();
-  const cachedOffer = useDriverState().data?.offer;
+  const serverOffer = useDriverState().data?.offer;
+  // The server sends offers during a trip that it has interrupted with the passenger on board.
+  const cachedOffer = useActiveOrder() ? null : serverOffer;
   // Kept here because a refetch returns the offer until the server has recorded its result.
   const [closedOfferId, setClosedOfferId] = useState(null);
 

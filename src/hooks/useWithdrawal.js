@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
+import { i18n } from '../locales/i18n';
 import { isTransientError } from '../services/apiError';
 import { fetchPayoutQuote } from '../services/payoutsApi';
 import {
@@ -9,6 +11,8 @@ import {
   submitWithdrawal,
   unconfirmedWithdrawalStore,
 } from '../services/withdrawals';
+import { formatCurrency } from '../utils/formatters';
+import { showToast } from '../utils/toast';
 import { useStore } from './useStore';
 
 const LOOKUP_INTERVAL_MS = 3000;
@@ -37,18 +41,30 @@ function usePayoutLookup(attempt, submittedAt) {
   });
 }
 
+/** After `idempotency_key_reused`, an earlier request has become a payout. */
+function isRefusal(error) {
+  return !isTransientError(error) && error.code !== 'idempotency_key_reused';
+}
+
+function showFailureToast(error, { amountCents }) {
+  const key = `payouts.withdraw.${isRefusal(error) ? 'refusedToast' : 'unconfirmedToast'}`;
+  showToast(i18n.t(key, { amount: formatCurrency(amountCents) }), 'warning');
+}
+
 /**
  * `submit(quote)` requests a payout. `onPayout(payout, { isRecovered })` is called once there is
  * one, from the response or from the lookup. Until then, `unconfirmed` describes a request with no
  * response, and `refusal` is the server's reason for refusing one.
  */
 export function useWithdrawal(onPayout) {
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const mutation = useMutation({
     mutationFn: submitWithdrawal,
-    // A refusal means that the balance, the fee or the methods on screen are out of date.
-    onError(error) {
+    onError(error, quote) {
+      // A refusal means that the balance, the fee or the methods on screen are out of date.
       if (!isTransientError(error)) queryClient.invalidateQueries();
+      if (!navigation.isFocused()) showFailureToast(error, quote);
     },
   });
   const storedAttempt = useStore(unconfirmedWithdrawalStore);
@@ -64,7 +80,7 @@ export function useWithdrawal(onPayout) {
   }, [lookup.data]);
 
   const { error } = mutation;
-  const isRefused = error && !isTransientError(error) && error.code !== 'idempotency_key_reused';
+
   return {
     // The promise lets the button ignore a second press before `isSubmitting` has rendered.
     submit: (quote) =>
@@ -73,7 +89,7 @@ export function useWithdrawal(onPayout) {
         mutation.mutate(quote, { onSuccess, onSettled: resolve });
       }),
     isSubmitting: mutation.isPending || mutation.isSuccess,
-    refusal: isRefused ? error : null,
+    refusal: error && isRefusal(error) ? error : null,
     unconfirmed: attempt && {
       amountCents: attempt.amountCents,
       isMissing: lookup.isSuccess && lookup.data === null,

@@ -1,8 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildDocument, FakeApiError, navigateTo, pressButton, renderApp } from '../../testSupport';
+import {
+  advanceTime,
+  buildDocument,
+  createDeferred,
+  FakeApiError,
+  navigateTo,
+  pressButton,
+  renderApp,
+} from '../../testSupport';
 
 const UPLOAD_ROUTE = 'PUT /me/documents/{kind}';
+const SCREEN_TRANSITION_MS = 2000;
 
 async function openLicencePhoto(options) {
   const environment = await renderApp(options);
@@ -54,14 +63,54 @@ test('stays on the camera when the picker is cancelled', async () => {
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
 });
 
-test('disables the button during the upload', async () => {
-  const { api } = await openLicencePhoto();
-  api.setHandler(UPLOAD_ROUTE, () => new Promise(() => {}));
-  await pressButton('Take photo');
+describe('during an upload', () => {
+  async function startUpload() {
+    const environment = await openLicencePhoto();
+    const response = createDeferred();
+    environment.api.delayResponses(UPLOAD_ROUTE, response.promise);
+    await pressButton('Take photo');
+    await pressButton('Send for review');
+    return { ...environment, response };
+  }
 
-  await pressButton('Send for review');
+  async function leaveDuringUpload() {
+    const environment = await startUpload();
+    await pressButton('Back');
+    await advanceTime(SCREEN_TRANSITION_MS);
+    return environment;
+  }
 
-  expect(screen.getByRole('button', { name: 'Sending 0%' })).toBeDisabled();
+  test('the button is disabled and shows the progress', async () => {
+    const { api } = await startUpload();
+
+    act(() => api.getRequests(UPLOAD_ROUTE)[0].onUploadProgress({ progress: 0.4 }));
+
+    expect(screen.getByRole('button', { name: 'Sending 40%' })).toBeDisabled();
+  });
+
+  test('a failure is shown after the driver has left', async () => {
+    const { response } = await leaveDuringUpload();
+
+    response.reject(new FakeApiError(503, 'service_unavailable'));
+    await advanceTime(50);
+
+    expect(screen.getByText(/^Driver licence wasn’t sent/)).toBeOnTheScreen();
+  });
+
+  test('leaving keeps the file that is being sent', async () => {
+    const { adapters } = await leaveDuringUpload();
+
+    expect(adapters.camera.deletedPhotoCount).toBe(0);
+  });
+
+  test('the file is deleted when the upload ends after the driver has left', async () => {
+    const { adapters, response } = await leaveDuringUpload();
+
+    response.resolve();
+    await advanceTime(50);
+
+    expect(adapters.camera.deletedPhotoCount).toBe(1);
+  });
 });
 
 test.each([

@@ -7,18 +7,20 @@ import { Screen } from '../components/Screen';
 import { useAdapters } from '../hooks/useAdapters';
 import { useEarningsSummary } from '../hooks/useEarnings';
 import { usePayoutMethods } from '../hooks/usePayoutMethods';
+import { useScreenExit } from '../hooks/useScreenExit';
 import { useWithdrawal } from '../hooks/useWithdrawal';
 import { showToast } from '../utils/toast';
 
 export function WithdrawScreen({ navigation }) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
+  const { replaceScreen } = useScreenExit();
   const summaryQuery = useEarningsSummary();
   const methodsQuery = usePayoutMethods();
   const withdrawal = useWithdrawal((payout, { isRecovered }) => {
     if (isRecovered) showToast(t('payouts.withdraw.recovered'), 'info');
     else haptics.play('success');
-    navigation.replace('Payout', { payoutId: payout.id, isResult: true });
+    replaceScreen('Payout', { payoutId: payout.id, isResult: true });
   });
 
   if (summaryQuery.data && methodsQuery.data?.items.length) {

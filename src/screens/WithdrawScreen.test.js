@@ -4,7 +4,9 @@ import {
   advanceTime,
   buildEarnings,
   buildPayoutMethod,
+  createDeferred,
   createFakePayout,
+  FakeApiError,
   getCurrentRoute,
   navigateTo,
   pressButton,
@@ -12,13 +14,12 @@ import {
   renderApp,
   restartApp,
   typeText,
+  waitForever,
 } from '../../testSupport';
 import { REQUEST_TIMEOUT_MS } from '../config/api';
 
 const CONFIRM_LABEL = 'Confirm withdrawal';
 const SETTLE_DURATION_MS = 100;
-
-const waitForever = () => new Promise(() => {});
 
 async function openWithdraw(state) {
   const environment = await renderApp({
@@ -195,4 +196,20 @@ test('the result follows the payout to paid, with no toast over it', async () =>
 
   expect(screen.getByText('Withdrawal paid')).toBeOnTheScreen();
   expect(screen.queryByText(/^Your withdrawal was paid/)).toBeNull();
+});
+
+test.each([
+  [409, 'fee_changed', /^Your A\$642\.10 withdrawal didn’t go through/],
+  [503, 'service_unavailable', /^We couldn’t confirm your A\$642\.10 withdrawal/],
+])('a %i %s is shown after the driver has left', async (status, code, expectedMessage) => {
+  const { api } = await openWithdraw();
+  const response = createDeferred();
+  api.delayResponses('POST /payouts', response.promise);
+  await pressButton(CONFIRM_LABEL);
+  await pressButton('Back');
+
+  response.reject(new FakeApiError(status, code));
+  await advanceTime(SETTLE_DURATION_MS);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });

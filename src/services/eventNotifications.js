@@ -1,6 +1,7 @@
 import { combineSubscriptions } from '../utils/createEmitter';
 import { describeOffer, describeOrderChange } from '../utils/notificationText';
 import { showToast } from '../utils/toast';
+import { activeOrderStore } from './activeOrder';
 import { getAdapters } from './adapterRegistry';
 import { onDriverEvent, ORDER_EVENT_NAMES } from './driverEvents';
 import { getDriverState } from './driverState';
@@ -17,6 +18,8 @@ import { isSignedIn, restoreSession } from './session';
 const OFFER_NOTIFICATION_ID = 'offer';
 
 async function notifyOffer(offer) {
+  // `useOffer` shows no offer during a trip.
+  if (activeOrderStore.getState()) return;
   const timeoutMs = Math.round(Date.parse(offer.expiresAt) - getServerTimeMs());
   // In the foreground, the offer sheet and its sound are the alert.
   if (getAdapters().appState.isForeground() || timeoutMs <= 0) return;

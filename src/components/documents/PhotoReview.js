@@ -1,18 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { useUploadDocument } from '../../hooks/useDocuments';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { colors } from '../../styles/tokens';
 import { getErrorMessage } from '../../utils/errorMessages';
+import { showToast } from '../../utils/toast';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
 import { PhotoFrame } from './PhotoFrame';
 
 /** Shows `photo` and uploads it. After a failure the photo stays, to be sent again. */
-export function PhotoReview({ title, kind, photo, onRetake, onSent }) {
+export function PhotoReview({ title, kind, photo, onRetake }) {
   const { t } = useTranslation();
-  const { upload, progress } = useUploadDocument(kind);
+  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
+  const { upload, progress } = useUploadDocument({
+    kind,
+    photo,
+    onSuccess() {
+      showToast(t('documents.review.sent'));
+      closeScreen();
+    },
+    onError(error) {
+      // The banner below shows the error while the driver is still on this screen.
+      if (navigation.isFocused()) return;
+      showToast(t('documents.review.notSent', { title, reason: getErrorMessage(error) }), 'error');
+    },
+  });
   const percent = Math.round(progress * 100);
 
   const footer = (
@@ -22,7 +39,7 @@ export function PhotoReview({ title, kind, photo, onRetake, onSent }) {
           upload.isPending ? t('documents.review.sending', { percent }) : t('documents.review.send')
         }
         isLoading={upload.isPending}
-        onPress={() => upload.mutate(photo, { onSuccess: onSent })}
+        onPress={() => upload.mutate()}
       />
       <Button
         variant="text"

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useServerTime } from '../../hooks/useServerTime';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { dialNumber } from '../../utils/dialer';
 import { getTimeTextValues } from '../../utils/orderText';
 import { ListGroup } from '../ListGroup';
@@ -14,7 +14,7 @@ const CLOCK_INTERVAL_MS = 15_000;
 /** What the driver can do with a reserved order, apart from starting it. */
 export function ReservationOptions({ order }) {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
+  const { closeScreen } = useScreenExit();
   const isCancellable = useServerTime(CLOCK_INTERVAL_MS) <= Date.parse(order.cancellableUntil);
   return (
     <>
@@ -37,7 +37,7 @@ export function ReservationOptions({ order }) {
         label={t('reservations.cancel.action')}
         variant="danger"
         size="small"
-        onCancelled={goBack}
+        onCancelled={closeScreen}
       />
       <Text variant="caption" isCentered>
         {isCancellable

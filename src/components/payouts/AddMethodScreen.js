@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { showToast } from '../../utils/toast';
 import { FormScreen } from '../FormScreen';
 import { TextField } from '../TextField';
@@ -9,7 +9,7 @@ import { TextField } from '../TextField';
 /** Adds the `password` field below `children`, submits `form` to `mutation`, and returns. */
 export function AddMethodScreen({ kind, form, mutation, children }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const submission = useFormSubmit(form, async (values) => {
     const { label } = await mutation.mutateAsync(values);
     showToast(t('payouts.methods.added', { label }));
@@ -21,7 +21,7 @@ export function AddMethodScreen({ kind, form, mutation, children }) {
       form={form}
       submission={submission}
       submitLabel={t(`payouts.${kind}.submit`)}
-      onSaved={() => navigation.goBack()}
+      onSaved={closeScreen}
     >
       {children}
       <TextField

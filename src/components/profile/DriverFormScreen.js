@@ -1,21 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateDriver } from '../../hooks/useDriver';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { showToast } from '../../utils/toast';
 import { FormScreen } from '../FormScreen';
 
 /** Saves `form` to the driver, and returns. `buildChanges` converts its values to the request. */
 export function DriverFormScreen({ title, form, buildChanges = (values) => values, children }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { mutateAsync: updateDriver } = useUpdateDriver();
   const submission = useFormSubmit(form, (values) => updateDriver(buildChanges(values)));
 
   function handleSaved() {
     showToast(t('profile.saved'));
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
