@@ -71,7 +71,7 @@ test('a card withdrawal is paid, less its fee, and leaves the balance', async ({
   await confirmWithdrawal(page, '300');
 
   await expect(page.getByText('Withdrawal paid')).toBeVisible();
-  await expect(page.getByText('A$298.50').first()).toBeVisible();
+  await expect(page.getByText('A$298.50', { exact: true }).first()).toBeVisible();
   await clickButton(page, 'Done');
   await expect(page.getByText('A$200.00')).toBeVisible();
 });
