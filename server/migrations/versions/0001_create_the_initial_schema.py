@@ -302,9 +302,6 @@ def upgrade() -> None:
         op.f("ix_driver_sessions_ended_at"), "driver_sessions", ["ended_at"], unique=False
     )
     op.create_index(
-        op.f("ix_driver_sessions_idle_since"), "driver_sessions", ["idle_since"], unique=False
-    )
-    op.create_index(
         "uq_driver_sessions_active",
         "driver_sessions",
         ["driver_id"],
@@ -771,6 +768,7 @@ def upgrade() -> None:
                 "reservation_conflict",
                 "reservation_not_started",
                 "unknown_terminal",
+                "flight_schedule_mismatch",
                 "late_arrival",
                 "long_wait",
                 "trip_needs_settlement",

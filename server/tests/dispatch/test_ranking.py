@@ -1,9 +1,11 @@
 from datetime import timedelta
+from random import Random
 
 import pytest
 
 from landside.dispatch import candidates
 from landside.dispatch.ranking import calculate_score
+from landside.orders.queries import get_order
 from landside.routing.drive_times import Drive
 from tests.support.clock import START_TIME
 from tests.support.geometry import get_position_from_airport
@@ -86,6 +88,25 @@ def test_search_widens_when_the_nearest_drivers_are_ineligible(factory, monkeypa
     factory.create_order()
 
     assert eligible_driver.get_offer() is not None
+
+
+@pytest.mark.parametrize("seed", range(3))
+def test_widening_search_matches_an_exhaustive_one(context, factory, clock, monkeypatch, seed):
+    random = Random(seed)
+    drivers = []
+    for _ in range(24):
+        drivers.append(factory.create_driver().go_online())
+        clock.shift(timedelta(seconds=100))
+    for driver in drivers:
+        driver.report_location(get_position_from_airport(random.uniform(0, 12)))
+    with context.begin_transaction() as session:
+        order = get_order(session, factory.create_reservation()["id"])
+    expected_shortlist = candidates.find_shortlist(context, order)
+    monkeypatch.setattr(candidates, "SEARCH_LIMITS", (6, 10, None))
+
+    shortlist = candidates.find_shortlist(context, order)
+
+    assert shortlist == expected_shortlist
 
 
 def test_road_time_decides_among_the_shortlist(factory, monkeypatch):

@@ -33,7 +33,7 @@ class DriverSession(Base):
     device_id: Mapped[str]
     created_at: Mapped[CreationTime]
     # The later of going online and the last completed trip; NULL while the driver is offline.
-    idle_since: Mapped[datetime | None] = mapped_column(index=True)
+    idle_since: Mapped[datetime | None]
     ended_at: Mapped[datetime | None] = mapped_column(index=True)
     end_reason: Mapped[SessionEndReason | None]
 

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -16,6 +16,7 @@ from landside.orders.models import IS_ACTIVE, Order
 from landside.reservations.overlap import TimeSlot, create_time_slot, get_time_slot, is_overlapping
 
 OFFER_REPEAT_DELAY = timedelta(minutes=2)
+END_OF_TIME = datetime.max.replace(tzinfo=UTC)
 
 HAS_PENDING_OFFER = exists().where(Offer.driver_id == Driver.id, IS_PENDING)
 HAS_HAD_ORDER = exists().where(
@@ -51,7 +52,8 @@ ELIGIBLE_DRIVERS = (
     .where(
         DriverSession.id == any_(cast(bindparam("session_ids", type_=ARRAY(Text)), ARRAY(Uuid))),
         DriverSession.ended_at.is_(None),
-        DriverSession.idle_since.is_not(None),
+        # NULL, for a driver who is offline, does not match.
+        DriverSession.idle_since <= bindparam("max_idle_since"),
         Driver.status == DriverStatus.APPROVED,
         Driver.vehicle_seats >= bindparam("passengers"),
         ~HAS_PENDING_OFFER,
@@ -68,13 +70,17 @@ class EligibleDriver(NamedTuple):
 
 
 def list_eligible_drivers(
-    session: Session, order: Order, driver_session_ids: list[str]
+    session: Session,
+    order: Order,
+    driver_session_ids: list[str],
+    max_idle_since: datetime = END_OF_TIME,
 ) -> list[EligibleDriver]:
     """Return the drivers of `driver_session_ids` who may be offered `order`, wherever they are."""
     now = get_current_time()
     slot = create_time_slot(max(now, order.scheduled_pickup_at), order.estimated_trip_minutes)
     parameters = {
         "session_ids": driver_session_ids,
+        "max_idle_since": max_idle_since,
         "order_id": order.id,
         "passengers": order.passengers,
         "repeat_cutoff": now - OFFER_REPEAT_DELAY,

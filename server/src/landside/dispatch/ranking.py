@@ -24,6 +24,16 @@ def calculate_score(drive: Drive, idle_since: datetime, now: datetime) -> float:
     return drive.minutes + IDLE_PENALTY_WEIGHT * idle_penalty
 
 
+def calculate_required_idle_time(drive: Drive, score: float) -> timedelta:
+    """Return the idle time with which a driver who is `drive` away has `score`."""
+    return timedelta(minutes=(drive.minutes - score) / IDLE_PENALTY_WEIGHT)
+
+
+def calculate_max_drive_minutes(score: float) -> float:
+    """Return the longest drive with which a driver can have `score`, however long idle."""
+    return score + IDLE_PENALTY_WEIGHT * MAX_IDLE_MINUTES
+
+
 def rank_candidates(candidates: list[Candidate], now: datetime) -> list[Candidate]:
     return sorted(
         candidates,

@@ -1,6 +1,7 @@
 """Adapts Valhalla's en-AU instructions to what Australian drivers say."""
 
 import re
+from functools import lru_cache
 
 HOOK_TURN_PHRASE = "Make a right hook turn from the left lane"
 RIGHT_TURN_PATTERN = re.compile(r"(Turn|Make a sharp) right")
@@ -23,6 +24,8 @@ REPLACEMENTS = [
 ]
 
 
+# Most routes start or end at an airport, and so share many of their instructions.
+@lru_cache(maxsize=10_000)
 def localize_instruction(text: str, road_name: str, route_numbers: str) -> str:
     """`road_name` and `route_numbers` ("20; M1") describe the road that the maneuver enters."""
     for pattern, replacement in REPLACEMENTS:
