@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { buildOffer } from '../dev/fakes/api/offers';
-import { buildFlight } from '../dev/fakes/api/orders';
+import { buildFlight, summarizeOrder } from '../dev/fakes/api/orders';
 import { addMinutes, buildReservation } from '../dev/fakes/api/reservations';
 import { advanceTime, TEST_START_TIME } from './testEnvironment';
 
@@ -19,7 +19,7 @@ export async function sendOrderChange(api, kind, order, fields) {
       kind,
       shouldNotify: true,
       createdAt: TEST_START_TIME,
-      order,
+      order: summarizeOrder(order),
       previousPickupAt: kind === 'pickup_shifted' ? previousOrder.scheduledPickupAt : null,
       ...fields,
     });

@@ -14,7 +14,6 @@ export function putRecording({ id, orderId, startedAt, durationSec }, filePart) 
   form.append('durationSec', String(durationSec));
   form.append('file', filePart);
   return apiClient.put(`/orders/${orderId}/recordings/${id}`, form, {
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
   });
 }

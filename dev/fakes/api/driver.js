@@ -3,6 +3,8 @@ import { FakeApiError } from './errors';
 export function buildDriver(overrides) {
   return {
     id: 'driver-1',
+    authSubject: 'subject-1',
+    activeDeviceId: 'device-1',
     name: 'Driver One',
     phone: '+61491570156',
     email: 'driver.one@example.com',

@@ -1,4 +1,4 @@
-import { buildOrder } from './orders';
+import { buildOrder, summarizeOrder } from './orders';
 
 const NO_TOTALS = { totalCents: 0, tripCount: 0 };
 
@@ -10,7 +10,7 @@ export function buildLedgerEntry(overrides) {
     occurredAt: '2027-03-01T10:31:00+11:00',
     availableAt: '2027-03-02T10:31:00+11:00',
     reason: null,
-    order: buildOrder({ status: 'completed' }),
+    order: summarizeOrder(buildOrder({ status: 'completed' })),
     payoutId: null,
     payoutMethodLabel: null,
     ...overrides,

@@ -3,6 +3,13 @@ import { AxiosError } from 'axios';
 import { authenticate, PUBLIC_PATH_PATTERN } from './auth';
 import { FakeApiError } from './errors';
 
+const CREATING_ROUTES = ['POST /bank-accounts', 'POST /card-setups', 'POST /payouts'];
+
+function getSuccessStatus(route, responseBody) {
+  if (responseBody === undefined) return 204;
+  return CREATING_ROUTES.includes(route) ? 201 : 200;
+}
+
 function findRoute(handlers, requestLine) {
   for (const route of Object.keys(handlers)) {
     const match = requestLine.match(`^${route.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
@@ -23,7 +30,7 @@ export function createHttpAdapter({ state, handlers, requests }) {
         authenticate(state, headers.Authorization?.replace('Bearer ', ''));
       }
       const responseBody = await handlers[route]({ state, ...request });
-      return { status: responseBody === undefined ? 204 : 200, body: responseBody };
+      return { status: getSuccessStatus(route, responseBody), body: responseBody };
     } catch (error) {
       if (error instanceof FakeApiError) return error;
       throw error;

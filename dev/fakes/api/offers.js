@@ -1,5 +1,5 @@
 import { FakeApiError } from './errors';
-import { buildOrder } from './orders';
+import { buildOrder, summarizeOrder } from './orders';
 
 const OFFER_TIMEOUT_MS = 20_000;
 
@@ -18,7 +18,7 @@ export function buildOffer({ sentAtMs = Date.now(), order = buildOrder(), ...ove
     result: 'pending',
     pickupDistanceKm: 4.2,
     pickupMinutes: 6,
-    order: { ...order, status: 'offered' },
+    order: summarizeOrder({ ...order, status: 'offered' }),
     ...overrides,
   };
 }
@@ -26,7 +26,7 @@ export function buildOffer({ sentAtMs = Date.now(), order = buildOrder(), ...ove
 export const offersHandlers = {
   'POST /offers/{offerId}/accept': ({ state }) => {
     if (!state.offer) throw new FakeApiError(409, 'offer_expired');
-    const order = { ...state.offer.order, status: 'en_route' };
+    const order = buildOrder({ id: state.offer.orderId, status: 'en_route' });
     state.orders.push(order);
     state.offer = null;
     return order;

@@ -1,3 +1,4 @@
+import openApi from '../../../server/openapi.json';
 import { FakeApiError } from './errors';
 
 export function buildFlight(overrides) {
@@ -37,7 +38,9 @@ export function buildOrder(overrides) {
     pickup: { address: 'Arrival Drive', suburb: 'Melbourne Airport', lat: -37.67, lng: 144.85 },
     dropoff: { address: '8 Riverside Quay', suburb: 'Southbank', lat: -37.821, lng: 144.963 },
     scheduledPickupAt: '2027-03-02T14:05:00+11:00',
+    flightId: overrides?.flight?.id ?? null,
     flight: null,
+    driverId: 'driver-1',
     passengerFirstName: 'Passenger',
     passengers: 2,
     bags: 3,
@@ -47,6 +50,21 @@ export function buildOrder(overrides) {
     holdReason: null,
     hasConflict: false,
     cancellationReason: null,
+    meetingInstructions: null,
+    enRouteAt: null,
+    arrivedAt: null,
+    onBoardAt: null,
+    completedAt: null,
+    cancelledAt: null,
+    canReserve: false,
+    canCancel: false,
+    canStart: false,
+    cancellableUntil: null,
+    startableFrom: null,
+    recommendedDepartureAt: null,
+    waiting: null,
+    noShowAvailableAt: null,
+    passengerDialString: null,
     dispatchPhone: '+61370101234',
     fare: {
       fareCents: 8000,
@@ -60,6 +78,16 @@ export function buildOrder(overrides) {
       currency: 'AUD',
     },
     ...overrides,
+  };
+}
+
+/** The part of `order` that offers, events and lists carry: no passenger details or address. */
+export function summarizeOrder(order) {
+  const fields = Object.keys(openApi.components.schemas.OrderSummary.properties);
+  const passengerStopKind = order.direction === 'from_airport' ? 'dropoff' : 'pickup';
+  return {
+    ...Object.fromEntries(fields.map((field) => [field, order[field]])),
+    [passengerStopKind]: { ...order[passengerStopKind], address: null },
   };
 }
 

@@ -8,14 +8,20 @@ const TERMS = [
 export function buildPayoutMethod({ kind = 'bank', ...overrides } = {}) {
   const details =
     kind === 'bank'
-      ? { label: 'Bank account ···4821', accountName: 'Driver One', bsb: '063-000' }
-      : { label: 'Debit card ···0417', accountName: null, bsb: null };
+      ? {
+          label: 'Bank account ···4821',
+          lastFour: '4821',
+          accountName: 'Driver One',
+          bsb: '063-000',
+        }
+      : { label: 'Debit card ···0417', lastFour: '0417', accountName: null, bsb: null };
   return { id: `${kind}-1`, kind, isDefault: false, ...details, ...overrides };
 }
 
 export function buildPayout(overrides) {
   return {
     id: 'payout-1',
+    driverId: 'driver-1',
     reference: 'LS0123456789AB',
     methodId: 'bank-1',
     method: buildPayoutMethod(),

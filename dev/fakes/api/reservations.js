@@ -1,5 +1,5 @@
 import { FakeApiError } from './errors';
-import { buildOrder, findOrder } from './orders';
+import { buildOrder, findOrder, summarizeOrder } from './orders';
 
 const PAGE_SIZE = 20;
 const MS_PER_MINUTE = 60_000;
@@ -78,7 +78,11 @@ function listOpenReservations({ state, query }) {
   const orders = listOrders(state, 'open')
     .filter((order) => !query.date || order.scheduledPickupAt.startsWith(query.date))
     .filter((order) => !query.airport || order.airportCode === query.airport);
-  return buildPage(orders, query.cursor);
+  const items = orders.map((order) => ({
+    ...summarizeOrder(order),
+    fitsAfterDropoffAt: order.fitsAfterDropoffAt ?? null,
+  }));
+  return buildPage(items, query.cursor);
 }
 
 function isOverlapping(...orders) {
@@ -94,7 +98,11 @@ function reserveOrder({ state, params }) {
   const conflictingOrder = listOrders(state, 'assigned').find((scheduledOrder) =>
     isOverlapping(scheduledOrder, order),
   );
-  if (conflictingOrder) throw new FakeApiError(409, 'reservation_overlap', { conflictingOrder });
+  if (conflictingOrder) {
+    throw new FakeApiError(409, 'reservation_overlap', {
+      conflictingOrder: summarizeOrder(conflictingOrder),
+    });
+  }
   return Object.assign(order, buildAssignment(order.scheduledPickupAt));
 }
 

@@ -48,6 +48,13 @@ export const tripsHandlers = {
   },
   'PUT /orders/{orderId}/recordings/{recordingId}': ({ state, params }) => {
     state.recordingIds.push(params.recordingId);
-    return { id: params.recordingId, orderId: params.orderId, uploaded: true };
+    return {
+      id: params.recordingId,
+      orderId: params.orderId,
+      driverId: state.driver.id,
+      startedAt: new Date().toISOString(),
+      durationSec: 120,
+      uploaded: true,
+    };
   },
 };

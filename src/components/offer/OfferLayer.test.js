@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import {
   advanceTime,
+  buildOrder,
   FakeApiError,
   getCurrentRoute,
   navigateTo,
@@ -159,7 +160,7 @@ describe('Accept', () => {
   test('opens Active Trip when the server accepted but its response was lost', async () => {
     const { api } = await renderOffer();
     api.setHandler(ACCEPT_ROUTE, ({ state }) => {
-      state.orders.push({ ...state.offer.order, status: 'en_route' });
+      state.orders.push(buildOrder({ status: 'en_route' }));
       state.offer = null;
       return new Promise(() => {});
     });
