@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { getAdapters } from './adapterRegistry';
+import { checkFormatVersion } from './deviceStorage';
 
 const CREDENTIALS_KEY = 'credentials';
 const DEVICE_ID_KEY = 'deviceId';
@@ -16,7 +17,7 @@ export function getCredentials() {
 /** Rejects when the keychain is unreadable, which is not the same as being signed out. */
 export async function loadCredentials() {
   const record = JSON.parse(await getAdapters().secureStorage.getItem(CREDENTIALS_KEY));
-  credentials = record?.credentials ?? null;
+  credentials = record && checkFormatVersion(CREDENTIALS_KEY, record, FORMAT_VERSION).credentials;
   return credentials;
 }
 

@@ -8,7 +8,7 @@ import { canReadLocation, permissionsStore } from './permissions';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { onSessionEnd } from './session';
-import { emitWithAcknowledgement } from './socket';
+import { connectionStore, emitWithAcknowledgement } from './socket';
 
 const storedIsOfflinePending = createStoredValue({
   key: 'isOfflinePending',
@@ -85,6 +85,9 @@ export function startOnlineStatus({ appState }) {
     appState.subscribe(resumeIfPaused),
     permissionsStore.subscribe(enforcePermissions),
     onDriverStateChange(enforcePermissions),
+    connectionStore.subscribe(
+      (state) => state === 'connected' && sendPendingOffline().catch(reportError),
+    ),
     onSessionEnd(() => {
       isPausedInBackground = false;
       return storedIsOfflinePending.remove();

@@ -10,7 +10,8 @@ import { isTransientError } from './apiError';
 import { reportError } from './errorReporting';
 
 const STORAGE_KEY = 'queryCache';
-// Increment when a cached response changes shape: a cache with another version is discarded.
+// The library deletes a cache whose `buster` differs. A new version therefore needs a `deserialize`
+// option on the persister that migrates the older ones. See storedData.test.js.
 const FORMAT_VERSION = 1;
 const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
