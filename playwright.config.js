@@ -5,11 +5,13 @@ const { API_URL, APP_URL } = require('./e2e/support/addresses');
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
+// A browser always reports `fontScale` 1. Under 360 wide, the app takes its large-text layouts anyway.
+const NOTCHED_PHONE = { width: 358, height: 780 };
 
-const createScreenshotProject = (viewport) => ({
-  name: `screenshots-${viewport.width}`,
+const createScreenshotProject = (name, options) => ({
+  name: `screenshots-${name}`,
   testDir: 'e2e/screenshots',
-  use: { viewport, deviceScaleFactor: 2 },
+  use: { deviceScaleFactor: 2, ...options },
 });
 
 module.exports = defineConfig({
@@ -32,8 +34,12 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/*', use: { viewport: LARGE_PHONE } },
-    createScreenshotProject(LARGE_PHONE),
-    createScreenshotProject(SMALL_PHONE),
+    createScreenshotProject('390', { viewport: LARGE_PHONE }),
+    createScreenshotProject('320', { viewport: SMALL_PHONE }),
+    createScreenshotProject('large-text', {
+      viewport: NOTCHED_PHONE,
+      display: { fontScale: 1.3, safeAreaInsets: { top: 50, bottom: 34 } },
+    }),
   ],
   webServer: [
     {

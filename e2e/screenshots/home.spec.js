@@ -60,7 +60,7 @@ test('Home, loading', async ({ page, driver }) => {
 test('Home, error', async ({ page, driver }) => {
   await page.route(DATA_URL_PATTERN, (route) => route.abort());
   await signIn(page, driver);
-  await expect(page.getByText('Not available')).toBeVisible();
+  await expect(page.getByText('Your next reservation didn’t load')).toBeVisible();
   await captureScreenshot(page, 'home-error');
 });
 

@@ -1,6 +1,7 @@
 const { test: baseTest, expect } = require('@playwright/test');
 
 const backend = require('./backend');
+const { emulateDisplay } = require('./display');
 const phone = require('./phone');
 
 const test = baseTest.extend({
@@ -13,8 +14,12 @@ const test = baseTest.extend({
     { auto: true },
   ],
 
+  /** A project's `{ fontScale, safeAreaInsets }`. */
+  display: [null, { option: true }],
+
   // An uncaught exception in the app fails the test.
-  page: async ({ page }, use) => {
+  page: async ({ page, display }, use) => {
+    if (display) await emulateDisplay(page, display);
     const errors = [];
     page.on('pageerror', (error) => errors.push(error));
     await use(page);
