@@ -41,7 +41,9 @@ test('acceptance 06: a 30-minute delay moves the pick-up and notifies', async ({
   await delayFlight(order);
 
   await expect(getReservationCard(page, order)).toContainText('2:35 pm');
-  await expect.poll(() => listNotificationTitles(page)).toEqual(['Pick-up moved to 2:35 pm']);
+  await expect
+    .poll(() => listNotificationTitles(page))
+    .toEqual([expect.stringMatching(/^Pick-up moved to 2:35\spm AE[DS]T$/)]);
 });
 
 test('acceptance 07: a tap from the background opens that order', async ({ page, driver }) => {
@@ -86,5 +88,5 @@ test("a dismissed notification is found through Home's bell", async ({ page, dri
 
   await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
 
-  await expect(page.getByRole('button', { name: /Pick-up moved to 2:35 pm/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Pick-up moved to 2:35\spm/ })).toBeVisible();
 });

@@ -130,7 +130,9 @@ test('an order cancelled while offline is gone and explained on reconnect', asyn
   await setIsReachable(true);
 
   await expect(getReservationCard(page, order)).toBeHidden();
-  await expect(page.getByRole('button', { name: /Dispatch cancelled .* 10:00 am/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Dispatch cancelled your 10:00\sam/ }),
+  ).toBeVisible();
 });
 
 test('a cancelled flight puts the open order on hold', async ({ page, driver }) => {

@@ -7,7 +7,12 @@ import { Text } from './Text';
 /** One line of a breakdown. `value` is already formatted. */
 export function AmountRow({ label, value, isTotal }) {
   return (
-    <Row accessible isSpread gap={spacing.md} style={isTotal ? styles.total : styles.line}>
+    <Row
+      accessible
+      isSpread
+      gap={spacing.md}
+      style={[styles.row, isTotal ? styles.total : styles.line]}
+    >
       <Text
         variant={isTotal ? 'bodyStrong' : 'body'}
         color={isTotal ? 'text' : 'textSecondary'}
@@ -29,6 +34,8 @@ export function AmountRow({ label, value, isTotal }) {
 }
 
 const styles = StyleSheet.create({
+  // A value that does not fit beside its label moves below it.
+  row: { flexWrap: 'wrap', rowGap: 0 },
   line: { paddingVertical: 3 },
   total: {
     marginTop: spacing.sm,
@@ -36,6 +43,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  label: { flex: 1 },
-  value: { maxWidth: '65%', textAlign: 'right' },
+  label: { flexGrow: 1, flexBasis: '35%' },
+  value: { marginLeft: 'auto', textAlign: 'right' },
 });

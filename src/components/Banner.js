@@ -13,10 +13,22 @@ const DEFAULT_ICONS = {
   error: 'alert-circle-outline',
 };
 
-/** A tinted message. Warnings and errors are announced. With `onAction` it is one large button. */
-export function Banner({ tone = 'info', icon, title, message, actionLabel, onAction, style }) {
+/**
+ * A tinted message. With `onAction` it is one large button. Warnings and errors are announced, and
+ * with `isAnnounced` so is any other tone.
+ */
+export function Banner({
+  tone = 'info',
+  icon,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  isAnnounced,
+  style,
+}) {
   const { color, fill } = tones[tone];
-  const isAlert = tone === 'warning' || tone === 'error';
+  const isAlert = isAnnounced || tone === 'warning' || tone === 'error';
   const Container = onAction ? Touchable : View;
   useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
 
@@ -35,7 +47,11 @@ export function Banner({ tone = 'info', icon, title, message, actionLabel, onAct
               </Text>
             ) : null}
             {message ? (
-              <Text variant="secondary" weight="medium" style={{ color }}>
+              <Text
+                variant="secondary"
+                weight={title ? 'regular' : 'medium'}
+                style={{ color: title ? colors.text : color }}
+              >
                 {message}
               </Text>
             ) : null}

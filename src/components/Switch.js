@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, radii, sizes } from '../styles/tokens';
 import { Touchable } from './Touchable';
@@ -16,7 +16,7 @@ export function Switch({ label, value, onValueChange, isDisabled = false, size =
     height: thumbSize,
     transform: [{ translateX: value ? travel : 0 }],
     transitionProperty: 'transform',
-    transitionDuration: 150,
+    transitionDuration: useReducedMotion() ? 0 : 150,
   };
 
   return (

@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { fetchAirports } from '../services/airportsApi';
 import { listUpcomingDates } from '../utils/calendarDays';
+import { useAirports } from './useAirports';
 import { useDriver } from './useDriver';
 import { useServerTime } from './useServerTime';
 
@@ -13,7 +12,7 @@ const CLOCK_INTERVAL_MS = 60_000;
 export function useReservationFilters() {
   const [date, setDate] = useState(null);
   const [airport, setAirport] = useState(null);
-  const airports = useQuery({ queryKey: ['airports'], queryFn: fetchAirports }).data?.items ?? [];
+  const airports = useAirports();
   const { data: driver } = useDriver();
   const nowMs = useServerTime(CLOCK_INTERVAL_MS);
   const timeZone = (airports.find(({ code }) => code === airport) ?? driver)?.timeZone;

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ConnectionBannerLayout } from '../components/app/ConnectionBannerLayout';
 import { OfferLayer } from '../components/offer/OfferLayer';
@@ -14,12 +15,19 @@ import { navigationRef } from './navigationRef';
 import { onboardingScreens, signedOutScreens, stackScreens } from './screens';
 import { TabNavigator } from './TabNavigator';
 
+// With `animation: 'none'`, iOS would lose its back gesture.
+const FADE_OPTIONS = { animation: 'fade', gestureDirection: 'horizontal' };
+
 const Stack = createStackNavigator();
 
 function StackNavigator({ screens }) {
+  // The stack draws its transitions in JavaScript, so the system setting does not reach them.
+  const motionOptions = useReducedMotion() ? FADE_OPTIONS : null;
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: styles.card, ...motionOptions }}
+      >
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

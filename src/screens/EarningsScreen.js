@@ -46,7 +46,7 @@ export function EarningsScreen({ navigation }) {
       icon="wallet"
       title={t('earnings.empty.title')}
       message={t('earnings.empty.message')}
-      actionLabel={t('earnings.empty.action')}
+      actionLabel={t('reservations.browse')}
       onAction={() => navigation.navigate('Reservations')}
     />
   ) : (

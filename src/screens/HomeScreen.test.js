@@ -80,6 +80,25 @@ test('with no reservation, a card opens Reservations', async () => {
   expect(getCurrentRoute().name).toBe('Reservations');
 });
 
+test("with no position, the map shows an airport in the driver's time zone", async () => {
+  const pickupPoint = { lat: -37.67, lng: 144.85 };
+  const airports = [
+    {
+      code: 'PER',
+      timeZone: 'Australia/Perth',
+      terminals: [{ pickupPoint: { lat: -32, lng: 116 } }],
+    },
+    { code: 'MEL', timeZone: 'Australia/Melbourne', terminals: [{ pickupPoint }] },
+  ];
+
+  const { adapters } = await renderApp({
+    permissions: { location: 'denied' },
+    ...withState({ airports }),
+  });
+
+  expect(screen.UNSAFE_getByType(adapters.map.MapView).props.camera.center).toEqual(pickupPoint);
+});
+
 describe('warnings', () => {
   test('are absent when nothing is wrong', async () => {
     await renderApp(withState({ online: true }));
@@ -113,6 +132,12 @@ describe('warnings', () => {
     await pressButton(/See details/);
 
     expect(getCurrentRoute().name).toBe('DispatchReadiness');
+  });
+
+  test('count the ones that the banner leaves out', async () => {
+    await renderApp({ permissions: { backgroundLocation: 'denied', notifications: 'denied' } });
+
+    expect(screen.getByText('See details and 1 more warning')).toBeOnTheScreen();
   });
 
   test('appear after 2 minutes online with no GPS signal', async () => {

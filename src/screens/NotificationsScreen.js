@@ -33,7 +33,7 @@ export function NotificationsScreen({ navigation }) {
         skeleton={<SkeletonList count={4} height={120} />}
         empty={
           <EmptyState
-            icon="notifications-outline"
+            icon="notifications"
             title={t('notifications.empty.title')}
             message={t('notifications.empty.message')}
             actionLabel={t('reservations.browse')}

@@ -31,7 +31,7 @@ test('marks an unread notification in the list', async () => {
 
   await pressButton('Notifications, 1 unread');
 
-  expect(screen.getByRole('button', { name: 'Pick-up moved to 6:30 pm' })).toHaveTextContent(
+  expect(screen.getByRole('button', { name: 'Pick-up moved to 6:30 pm AEDT' })).toHaveTextContent(
     /New$/,
   );
 });

@@ -31,7 +31,7 @@ export function OrderDetailScreen({ navigation, route }) {
     return (
       <Screen title={t('order.defaultTitle')}>
         <EmptyState
-          icon="close-circle-outline"
+          icon="close-circle"
           tone="neutral"
           title={t(`${textKey}.title`)}
           message={t(`${textKey}.message`)}
@@ -71,7 +71,7 @@ export function OrderDetailScreen({ navigation, route }) {
       {hasStaleData(query) ? <StaleDataBanner query={query} /> : null}
       <OrderBanner order={order} wasUnassigned={wasUnassigned} />
       {hasEnded ? breakdown : null}
-      {order.flight ? <FlightCard flight={order.flight} /> : null}
+      {order.flight ? <FlightCard flight={order.flight} bookedTerminal={order.terminal} /> : null}
       <OrderMap order={order} style={styles.map} />
       <ItineraryCard order={order} />
       {hasEnded ? null : breakdown}

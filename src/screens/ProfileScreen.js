@@ -12,6 +12,7 @@ import { ReadinessPill } from '../components/readiness/ReadinessPill';
 import { Screen } from '../components/Screen';
 import { useDocuments } from '../hooks/useDocuments';
 import { useDriver } from '../hooks/useDriver';
+import { dialNumber } from '../utils/dialer';
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
@@ -60,6 +61,11 @@ export function ProfileScreen({ navigation }) {
                 title={t('readiness.title')}
                 trailing={<ReadinessPill driver={driver} />}
                 onPress={() => navigation.navigate('DispatchReadiness')}
+              />
+              <ListRow
+                icon="headset-outline"
+                title={t('trip.contactDispatch')}
+                onPress={() => dialNumber(driver.dispatchPhone)}
               />
             </ListGroup>
           </>

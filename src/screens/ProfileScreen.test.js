@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import {
   buildDocument,
@@ -22,6 +23,14 @@ async function renderProfile({ driver, state, permissions } = {}) {
   await navigateTo('Profile');
   return environment;
 }
+
+test('"Contact dispatch" opens the dialer', async () => {
+  await renderProfile({ driver: { dispatchPhone: '+61370101234' } });
+
+  await pressButton('Contact dispatch');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+61370101234');
+});
 
 test.each([
   ['valid', 31, 'Valid'],

@@ -10,7 +10,7 @@ export function RecoveryScreen({ cause, onRetry }) {
   return (
     <Screen footer={<Button label={t('app.recovery.retry')} onPress={() => onRetry()} />}>
       <EmptyState
-        icon="construct-outline"
+        icon="construct"
         tone="warning"
         title={t(`app.recovery.${cause}.title`)}
         message={t(`app.recovery.${cause}.message`)}

@@ -76,7 +76,7 @@ describe('events', () => {
     await advanceTime(MAX_RECONNECT_DELAY_MS);
 
     expect(screen.queryByText('6:00 pm')).not.toBeOnTheScreen();
-    expect(screen.getByText(/^Dispatch cancelled MEL T2 → Southbank at 6:00 pm/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Dispatch cancelled your 6:00 pm AEDT pick-up/)).toBeOnTheScreen();
   });
 
   test('the explanation of a removal goes once the order has been opened', async () => {

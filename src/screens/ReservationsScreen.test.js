@@ -13,7 +13,7 @@ import {
   renderWithOrders,
 } from '../../testSupport';
 
-const RESERVE_LABEL = 'Reserve MEL T2 → Southbank at 6:00 pm, Tue 2 Mar';
+const RESERVE_LABEL = 'Reserve MEL T2 → Southbank at 6:00 pm AEDT, Tue 2 Mar';
 
 async function openReservations(orders) {
   const environment = await renderWithOrders(orders);
@@ -167,7 +167,7 @@ describe('Reserve', () => {
       await pressButton(RESERVE_LABEL);
 
       expect(
-        screen.getByText(/You already have MEL T1 → Southbank at 5:00 pm, Tue 2 Mar/),
+        screen.getByText(/You already have MEL T1 → Southbank at 5:00 pm AEDT, Tue 2 Mar/),
       ).toBeOnTheScreen();
     });
 

@@ -45,8 +45,8 @@ describe('order events', () => {
 
     expect(adapters.push.history).toMatchObject([
       {
-        title: 'Pick-up moved to 6:30 pm',
-        body: 'QF437 delayed 30 min. MEL T2 → Southbank, Tue 2 Mar. It was 6:00 pm.',
+        title: 'Pick-up moved to 6:30\u00a0pm AEDT',
+        body: 'QF437 delayed 30 min. Pick-up was 6:00\u00a0pm. MEL\u00a0T2 → Southbank, Tue 2 Mar.',
       },
     ]);
   });
@@ -102,7 +102,7 @@ describe('transports', () => {
 
     await adapters.backgroundTask.run();
 
-    expect(listTitles(adapters)).toEqual(['Pick-up moved to 6:30 pm']);
+    expect(listTitles(adapters)).toEqual(['Pick-up moved to 6:30\u00a0pm AEDT']);
   });
 
   test('a location response notifies in a headless launch', async () => {
@@ -110,7 +110,7 @@ describe('transports', () => {
 
     await adapters.location.runBackgroundTask();
 
-    expect(listTitles(adapters)).toEqual(['Pick-up moved to 6:30 pm']);
+    expect(listTitles(adapters)).toEqual(['Pick-up moved to 6:30\u00a0pm AEDT']);
   });
 
   test('an event that all three transports carry notifies once', async () => {

@@ -41,8 +41,8 @@ describe('scheduling', () => {
 
     expect(adapters.push.listScheduled()).toMatchObject([
       {
-        title: 'Leave by 4:50 pm',
-        body: 'Pick-up at 6:00 pm: MEL T2 → Southbank.',
+        title: 'Leave by 4:50\u00a0pm',
+        body: 'Pick-up at 6:00\u00a0pm AEDT: MEL\u00a0T2 → Southbank.',
         timestampMs: Date.parse('2027-03-02T16:40:00+11:00'),
       },
     ]);
@@ -62,7 +62,10 @@ describe('scheduling', () => {
     const { adapters } = await startWithOrders([order]);
 
     expect(adapters.push.listScheduled()).toMatchObject([
-      { title: 'Pick-up at 6:00 pm', timestampMs: Date.parse('2027-03-02T16:40:00+11:00') },
+      {
+        title: 'Pick-up at 6:00\u00a0pm AEDT',
+        timestampMs: Date.parse('2027-03-02T16:40:00+11:00'),
+      },
     ]);
   });
 
@@ -96,7 +99,7 @@ describe('scheduling', () => {
     await changeLeaveByTime(api, '2027-03-02T13:40:00+11:00');
     await advanceTime(10 * MS_PER_MINUTE);
 
-    expect(listTitles(adapters)).toEqual(['Leave by 1:35 pm']);
+    expect(listTitles(adapters)).toEqual(['Leave by 1:35\u00a0pm']);
   });
 
   test('a reminder whose time moves into the past is displayed at once', async () => {
@@ -104,7 +107,7 @@ describe('scheduling', () => {
 
     await changeLeaveByTime(api, '2027-03-02T13:05:00+11:00');
 
-    expect(listTitles(adapters)).toEqual(['Leave by 1:05 pm']);
+    expect(listTitles(adapters)).toEqual(['Leave by 1:05\u00a0pm']);
   });
 });
 

@@ -4,8 +4,9 @@ export const colors = {
   surfaceRaised: '#1C1C26',
   surfaceOverlay: '#242432',
   surfaceSelected: '#2E2E3E',
-  /** Decorative shapes: sheet handles, timeline connectors, inactive bars. */
+  /** Decorative shapes: sheet handles, timeline connectors, inactive tracks. */
   muted: '#3D3D52',
+  chartBar: '#696984',
   border: 'rgba(255, 255, 255, 0.07)',
   borderStrong: 'rgba(255, 255, 255, 0.13)',
   scrim: 'rgba(0, 0, 0, 0.72)',

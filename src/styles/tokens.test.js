@@ -1,6 +1,7 @@
-import { colors, tones } from './tokens';
+import { colors, gradients, tones } from './tokens';
 
 const MIN_CONTRAST_RATIO = 4.5;
+const MIN_GRAPHIC_CONTRAST_RATIO = 3;
 
 function parseColor(color) {
   return color.startsWith('#')
@@ -38,4 +39,23 @@ test.each(Object.keys(tones))('the %s tone has enough contrast on a card', (name
   const { color, fill } = tones[name];
 
   expect(calculateContrast(color, fill)).toBeGreaterThan(MIN_CONTRAST_RATIO);
+});
+
+// The browser's accessibility check cannot measure text over a gradient, which every card has.
+describe.each([...gradients.card, ...gradients.highlight])(
+  'on the card gradient stop %s',
+  (fill) => {
+    test.each(['text', 'textSecondary', 'primary', 'success', 'warning', 'error'])(
+      '%s has enough contrast',
+      (name) => {
+        expect(calculateContrast(colors[name], fill)).toBeGreaterThan(MIN_CONTRAST_RATIO);
+      },
+    );
+  },
+);
+
+test('a chart bar has enough contrast on a card', () => {
+  expect(calculateContrast(colors.chartBar, colors.surfaceRaised)).toBeGreaterThan(
+    MIN_GRAPHIC_CONTRAST_RATIO,
+  );
 });

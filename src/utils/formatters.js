@@ -30,9 +30,9 @@ export function formatDate(timestamp, template = 'D MMMM YYYY') {
   return parseLocalDateTime(timestamp).format(template);
 }
 
-/** "2027-01-12T14:35:00+11:00" → "2:35 pm", whatever the phone's time zone. */
+/** "2027-01-12T14:35:00+11:00" → "2:35 pm", whatever the phone's time zone. It never wraps. */
 export function formatTime(timestamp) {
-  return formatDate(timestamp, 'h:mm a');
+  return formatDate(timestamp, 'h:mm\u00a0a');
 }
 
 /** "2027-01-12" or a timestamp → "Tuesday 12 January". */

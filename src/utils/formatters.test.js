@@ -22,9 +22,9 @@ test.each([
 });
 
 test.each([
-  ['2027-01-12T14:35:00+11:00', '2:35 pm'],
-  ['2027-01-12T00:05:00.123456+10:30', '12:05 am'],
-  ['2027-04-04T02:30:00+10:00', '2:30 am'],
+  ['2027-01-12T14:35:00+11:00', '2:35\u00a0pm'],
+  ['2027-01-12T00:05:00.123456+10:30', '12:05\u00a0am'],
+  ['2027-04-04T02:30:00+10:00', '2:30\u00a0am'],
 ])('formatTime(%s) returns %s, the time in its own offset', (timestamp, expectedText) => {
   expect(formatTime(timestamp)).toBe(expectedText);
 });

@@ -1,6 +1,7 @@
 // Web Mercator, as in Google Maps: the world is a square of 256 points at zoom 0.
 const WORLD_SIZE_POINTS = 256;
-const FIT_MARGIN_POINTS = 28;
+// Clears the driver's marker and the attribution under it.
+const FIT_MARGIN_POINTS = 40;
 const MIN_FIT_SIZE_POINTS = 48;
 const MAX_FIT_ZOOM = 16;
 const RADIANS_PER_DEGREE = Math.PI / 180;

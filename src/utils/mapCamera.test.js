@@ -14,7 +14,7 @@ test('centres on the middle of the points', () => {
 test('fits 1/1024 of the world into 256 points at zoom 10', () => {
   const points = [AIRPORT, { ...AIRPORT, lng: AIRPORT.lng + 360 / 1024 }];
 
-  const { zoom } = calculateFitCamera(points, { width: 256 + 2 * 28, height: 844 }, NO_PADDING);
+  const { zoom } = calculateFitCamera(points, { width: 256 + 2 * 40, height: 844 }, NO_PADDING);
 
   expect(zoom).toBeCloseTo(10);
 });

@@ -8,9 +8,9 @@ export function joinDetails(parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** "MEL T2", or "AVV" for an order with no terminal. */
+/** "MEL T2", or "AVV" for an order with no terminal. It never wraps. */
 export function formatAirportStop({ airportCode, terminal }) {
-  return terminal ? `${airportCode} ${terminal}` : airportCode;
+  return terminal ? `${airportCode}\u00a0${terminal}` : airportCode;
 }
 
 /** "MEL T2 → St Kilda" or "Carlton → MEL T3". */
@@ -38,6 +38,11 @@ export function formatPickupDay({ scheduledPickupAt, timeZoneAbbreviation }) {
   return joinDetails([formatDay(scheduledPickupAt), timeZoneAbbreviation]);
 }
 
+/** "2:35 pm AEDT", for text with no day heading to name the airport's time zone. */
+export function formatPickupTime({ scheduledPickupAt, timeZoneAbbreviation }) {
+  return `${formatTime(scheduledPickupAt)} ${timeZoneAbbreviation}`;
+}
+
 /** The `time` and `day` with which a message names `timestamp`. */
 export function getTimeTextValues(timestamp) {
   return { time: formatTime(timestamp), day: formatDate(timestamp, 'ddd D MMM') };
@@ -45,7 +50,11 @@ export function getTimeTextValues(timestamp) {
 
 /** The `route`, `time` and `day` with which a message names an order. */
 export function getOrderTextValues(order) {
-  return { route: formatOrderTitle(order), ...getTimeTextValues(order.scheduledPickupAt) };
+  return {
+    route: formatOrderTitle(order),
+    ...getTimeTextValues(order.scheduledPickupAt),
+    time: formatPickupTime(order),
+  };
 }
 
 /** The flight's status, or `unreported`: "On time" would be a guess before the feed reports it. */

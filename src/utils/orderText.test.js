@@ -2,9 +2,9 @@ import { buildOrder } from '../../testSupport';
 import { formatOrderTitle, formatStopAddress } from './orderText';
 
 test.each([
-  ['MEL T2 → Southbank', {}],
+  ['MEL\u00a0T2 → Southbank', {}],
   ['AVV → Southbank', { airportCode: 'AVV', terminal: null }],
-  ['Carlton → MEL T2', { direction: 'to_airport', pickup: { suburb: 'Carlton' } }],
+  ['Carlton → MEL\u00a0T2', { direction: 'to_airport', pickup: { suburb: 'Carlton' } }],
 ])('formatOrderTitle returns "%s"', (expectedTitle, overrides) => {
   expect(formatOrderTitle(buildOrder(overrides))).toBe(expectedTitle);
 });

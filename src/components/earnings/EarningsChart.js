@@ -11,10 +11,10 @@ import { Touchable } from '../Touchable';
 
 const MAX_BAR_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 4;
-const LABEL_WIDTH = 64;
+const LABEL_WIDTH = 76;
 const LABEL_HEIGHT = 20;
 const GOLD_COLORS = [colors.primaryLight, colors.primary];
-const MUTED_COLORS = [colors.muted, colors.muted];
+const MUTED_COLORS = [colors.chartBar, colors.chartBar];
 const LAYOUTS = {
   day: { gap: 4, radius: 3, labelStep: 6, firstLabelIndex: 3, labelTemplate: 'h a' },
   week: { gap: 10, radius: 8, labelStep: 1, firstLabelIndex: 0, labelTemplate: 'ddd' },
@@ -41,7 +41,7 @@ function BarLabel({ children, ...textProps }) {
   );
 }
 
-function Bar({ bucket, kind, index, maxCents, isPeak, isHighlighted, onPress }) {
+function Bar({ bucket, kind, index, maxCents, isHighlighted, onPress }) {
   const { t } = useTranslation();
   const { radius, labelStep, firstLabelIndex, labelTemplate } = LAYOUTS[kind];
   const { startsAt, totalCents, tripCount, isCurrent } = bucket;
@@ -51,6 +51,8 @@ function Bar({ bucket, kind, index, maxCents, isPeak, isHighlighted, onPress }) 
 
   return (
     <Container
+      testID="chart-bar"
+      role={onPress ? 'button' : 'img'}
       accessible={Boolean(onPress) || totalCents !== 0}
       aria-label={t('earnings.chart.bar', {
         name: kind === 'day' ? formatTime(startsAt) : formatDay(startsAt),
@@ -62,8 +64,10 @@ function Bar({ bucket, kind, index, maxCents, isPeak, isHighlighted, onPress }) 
       hitSlop={onPress && { left: spacing.xs, right: spacing.xs }}
       style={styles.column}
     >
-      {isPeak ? (
-        <BarLabel weight="semibold">{formatShortCurrency(roundToDollars(totalCents))}</BarLabel>
+      {isHighlighted ? (
+        <BarLabel weight="semibold" color="primaryLight">
+          {formatShortCurrency(roundToDollars(totalCents))}
+        </BarLabel>
       ) : null}
       <LinearGradient
         colors={isHighlighted ? GOLD_COLORS : MUTED_COLORS}
@@ -95,7 +99,6 @@ export function EarningsChart({ kind, buckets, onSelect }) {
           kind={kind}
           index={index}
           maxCents={maxCents}
-          isPeak={index === peakIndex}
           isHighlighted={index === highlightIndex}
           onPress={isSelectable(index) ? () => selectDay(bucket) : undefined}
         />

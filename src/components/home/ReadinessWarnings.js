@@ -25,17 +25,20 @@ export function ReadinessWarnings({ driver }) {
   );
   if (failedChecks.length === 0) return null;
 
-  // Checks are sorted by severity. One banner holds them all, so that the map stays visible.
+  // Checks are sorted by severity. The banner states only the first, so that it reads at a glance.
   const [firstCheck] = failedChecks;
-  const shownChecks = failedChecks.filter(({ severity }) => severity === firstCheck.severity);
-  const hasSingleFix = shownChecks.length === 1 && firstCheck.fix;
+  const { name, result, values, severity, fix } = firstCheck;
+  const otherCount = failedChecks.filter((check) => check.severity === severity).length - 1;
+  const hasSingleFix = otherCount === 0 && fix;
   return (
     <Banner
-      tone={SEVERITY_STYLES[firstCheck.severity].tone}
-      message={shownChecks
-        .map(({ name, result, values }) => t(`home.warnings.${name}.${result}`, values))
-        .join('\n')}
-      actionLabel={t(hasSingleFix ? `readiness.fixes.${firstCheck.fix}` : 'home.readinessDetails')}
+      tone={SEVERITY_STYLES[severity].tone}
+      message={t(`home.warnings.${name}.${result}`, values)}
+      actionLabel={
+        hasSingleFix
+          ? t(`readiness.fixes.${fix}`)
+          : t('home.readinessDetails', { count: otherCount })
+      }
       onAction={() => (hasSingleFix ? applyFix(firstCheck) : navigate('DispatchReadiness'))}
     />
   );

@@ -5,12 +5,13 @@ import { StyleSheet } from 'react-native';
 import { useEarningsSummary } from '../../hooks/useEarnings';
 import { colors, radii, spacing, typography } from '../../styles/tokens';
 import { formatCurrency } from '../../utils/formatters';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-function Total({ today, isError }) {
-  const { t } = useTranslation();
+function Total({ today }) {
   if (today) {
     return (
       <Text variant="title" color="primaryLight" isTabular>
@@ -18,14 +19,30 @@ function Total({ today, isError }) {
       </Text>
     );
   }
-  if (isError) return <Text variant="bodyStrong">{t('home.today.unavailable')}</Text>;
   return <Skeleton width={96} height={typography.title.lineHeight} radius={radii.pill} />;
+}
+
+function RetryTile({ onRetry }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable onPress={onRetry} style={styles.tile}>
+      <Text variant="caption">{t('home.today.unavailable')}</Text>
+      <Row gap={spacing.xs}>
+        <Icon name="refresh" color="primaryLight" />
+        <Text variant="heading" color="primaryLight">
+          {t('common.retry')}
+        </Text>
+      </Row>
+    </Touchable>
+  );
 }
 
 export function TodayEarnings() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { data, isError } = useEarningsSummary();
+  const { data, isError, refetch } = useEarningsSummary();
+  if (isError && !data) return <RetryTile onRetry={() => refetch()} />;
+
   const tripCount = data?.today.tripCount;
   return (
     <Touchable
@@ -36,7 +53,7 @@ export function TodayEarnings() {
       <Text variant="caption">
         {tripCount ? t('home.today.trips', { count: tripCount }) : t('home.today.label')}
       </Text>
-      <Total today={data?.today} isError={isError} />
+      <Total today={data?.today} />
     </Touchable>
   );
 }

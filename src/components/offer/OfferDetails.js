@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { formatDistance, formatDuration, formatTime } from '../../utils/formatters';
-import { formatAirportStop } from '../../utils/orderText';
+import { formatAirportStop, formatPickupTime } from '../../utils/orderText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { PassengerCounts } from '../order/PassengerCounts';
@@ -47,7 +47,7 @@ export function OfferDetails({ offer }) {
   // An unreserved booking is offered up to an hour ahead, so the driver may have to wait for it.
   const isScheduled = order.type === 'reservation' || order.flight?.movement === 'arrival';
   const pickupTitle = isScheduled
-    ? t('offer.pickupAt', { stop: titles.pickup, time: formatTime(order.scheduledPickupAt) })
+    ? t('offer.pickupAt', { stop: titles.pickup, time: formatPickupTime(order) })
     : titles.pickup;
 
   return (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../styles/tokens';
 import { formatCurrency } from '../../utils/formatters';
 import { DirectionPill } from '../order/DirectionPill';
@@ -8,12 +9,10 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { OfferCountdown } from './OfferCountdown';
 
-const MIN_HERO_WINDOW_WIDTH = 360;
-
 export function OfferHeader({ offer }) {
   const { t } = useTranslation();
   const { direction, fare } = offer.order;
-  const amountVariant = useWindowDimensions().width < MIN_HERO_WINDOW_WIDTH ? 'display' : 'hero';
+  const amountVariant = useIsNarrowLayout() ? 'display' : 'hero';
   const hasExtras = fare.tollsCents > 0 || fare.airportFeeCents > 0;
   return (
     <>

@@ -46,7 +46,8 @@ function DataAge({ updatedAt }) {
   );
 }
 
-export function FlightCard({ flight }) {
+/** `bookedTerminal` is shown until the feed reports the flight's own. */
+export function FlightCard({ flight, bookedTerminal }) {
   const { t } = useTranslation();
   const isArrival = flight.movement === 'arrival';
   const isDisrupted = flight.status === 'cancelled' || flight.status === 'diverted';
@@ -74,7 +75,7 @@ export function FlightCard({ flight }) {
           value={hasEstimate ? formatTime(flight.expectedAt) : null}
           color={flight.status === 'scheduled' ? 'text' : FLIGHT_STATUS_TONES[flight.status]}
         />
-        <FlightField label={t('flight.terminal')} value={flight.terminal} />
+        <FlightField label={t('flight.terminal')} value={flight.terminal ?? bookedTerminal} />
         <FlightField label={t('flight.gate')} value={flight.gate} />
       </Row>
       <DataAge updatedAt={flight.updatedAt} />

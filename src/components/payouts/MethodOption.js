@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { METHOD_ICONS } from '../../utils/payoutText';
@@ -10,13 +11,9 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-// On a narrower screen, or with larger text, the label needs the icon's width.
-const MIN_WIDTH_FOR_ICON = 360;
-
 /** A payout method as a radio button. `footer` can hold a button of its own. */
 export function MethodOption({ method, subtitle, isSelected, isDisabled, onSelect, footer }) {
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
+  const hasIcon = !useIsNarrowLayout();
   return (
     <Card isSelected={isSelected} style={styles.card}>
       <Touchable

@@ -20,7 +20,7 @@ export function LogoutButton() {
       />
       <ConfirmDialog
         isVisible={confirmation !== null}
-        icon="log-out-outline"
+        icon="log-out"
         title={t(`profile.logout.${confirmation}.title`)}
         message={t(`profile.logout.${confirmation}.message`)}
         confirmLabel={t(`profile.logout.${confirmation}.confirm`)}

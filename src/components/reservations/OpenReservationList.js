@@ -58,7 +58,7 @@ export function OpenReservationList({ filterState }) {
       skeleton={<SkeletonList count={4} height={115} />}
       empty={
         <EmptyState
-          icon="calendar-outline"
+          icon="calendar"
           title={t('reservations.emptyOpen.title')}
           message={t(`${emptyKey}.message`)}
           actionLabel={t(`${emptyKey}.action`)}

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { sizes, spacing } from '../../styles/tokens';
 import { formatCurrency, formatTime } from '../../utils/formatters';
 import { formatOrderTitle, formatTripDistance, joinDetails } from '../../utils/orderText';
@@ -11,15 +12,11 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-// In points at the default font size. Below it, the pill and the button take a row of their own.
-const MIN_WIDE_LAYOUT_WIDTH = 360;
-
 /** One order in a list. `action` is its button, and `children` go under it. */
 export function ReservationCard({ order, action, children }) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
+  const isWide = !useIsNarrowLayout();
   const directionPill = <DirectionPill direction={order.direction} />;
   const openOrder = () => navigate('OrderDetail', { orderId: order.id });
   const details = joinDetails([

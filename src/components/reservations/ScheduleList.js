@@ -48,7 +48,7 @@ export function ScheduleList({ onBrowse }) {
       skeleton={<SkeletonList count={3} height={164} />}
       empty={
         <EmptyState
-          icon="calendar-outline"
+          icon="calendar"
           title={t('reservations.emptySchedule.title')}
           message={t('reservations.emptySchedule.message')}
           actionLabel={t('reservations.browse')}

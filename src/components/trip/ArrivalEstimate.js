@@ -31,7 +31,7 @@ export function ArrivalEstimate({ order }) {
     <Text variant="title" isTabular>
       {formatDuration(Math.max(1, remainingSeconds / 60))}
       <Text color="textSecondary" isTabular>
-        {` · ${formatDistance(remainingMeters)} · ${formatTime(arrivalAt).replace(' ', '\u00a0')}`}
+        {` · ${formatDistance(remainingMeters)} · ${formatTime(arrivalAt)}`}
       </Text>
     </Text>
   );

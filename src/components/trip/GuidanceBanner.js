@@ -20,8 +20,8 @@ const STATUS_TILES = {
   loading: { icon: 'navigate' },
   rerouting: { icon: 'git-branch' },
   off_route: { icon: 'return-up-back', tone: 'warning' },
-  unavailable: { icon: 'map-outline', tone: 'warning' },
-  locationOff: { icon: 'location-outline', tone: 'warning' },
+  unavailable: { icon: 'map', tone: 'warning' },
+  locationOff: { icon: 'location', tone: 'warning' },
   arrived: { icon: 'flag', tone: 'success' },
 };
 

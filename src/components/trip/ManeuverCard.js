@@ -41,7 +41,7 @@ function ManeuverNote({ maneuver: { isHookTurn, roundaboutExit } }) {
   const { t } = useTranslation();
   if (!isHookTurn && !roundaboutExit) return null;
   return (
-    <Text variant="secondary" weight="bold" color="primaryLight">
+    <Text variant="bodyStrong" color="primaryLight" maxFontSizeMultiplier={1.3}>
       {isHookTurn ? t('guidance.hookTurn') : t('guidance.roundaboutExit', { exit: roundaboutExit })}
     </Text>
   );

@@ -6,11 +6,11 @@ import { formatCurrency } from '../../utils/formatters';
 import { Banner } from '../Banner';
 import { TripOutcome } from './TripOutcome';
 
-const ICONS = {
-  held: 'pause-circle',
-  cancelled: 'close-circle',
-  released: 'calendar',
-  reassigned: 'swap-horizontal',
+const REASON_TILES = {
+  held: { icon: 'pause-circle', tone: 'error' },
+  cancelled: { icon: 'close-circle', tone: 'error' },
+  released: { icon: 'calendar', tone: 'success' },
+  reassigned: { icon: 'swap-horizontal', tone: 'warning' },
 };
 
 /** Replaces the trip when it was held, cancelled or reassigned before the passenger boarded. */
@@ -24,14 +24,13 @@ export function TripInterruption({ reason, order }) {
   return (
     <TripOutcome
       hasDispatchButton
-      icon={ICONS[reason]}
-      tone="warning"
+      {...REASON_TILES[reason]}
       title={title}
       message={t(`trip.interrupted.${reason}.message`)}
     >
       {reason === 'held' ? (
         <Banner
-          tone="warning"
+          tone="error"
           icon="airplane"
           message={t(`trip.holdReason.${order.holdReason}`, { number: order.flight.number })}
         />

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useGuidance } from '../../hooks/useGuidance';
 import { usePosition } from '../../hooks/usePosition';
-import { sizes } from '../../styles/tokens';
+import { sizes, spacing } from '../../styles/tokens';
 import { buildRouteLines } from '../../utils/routeGeometry';
 import { Map } from '../map/Map';
 
@@ -14,12 +14,13 @@ const WIDE_ZOOM = 15;
 const LONG_STEP_METERS = 1200;
 // The share of the visible map that is added above the vehicle, to show more of the road ahead.
 const LOOK_AHEAD_RATIO = 0.4;
+const BUTTON_COLUMN_WIDTH = sizes.touchTarget + spacing.md;
 
 /**
  * `cameraMode` is `following`, `overview` or `manual`. `viewport` is the `top`, `height` and
  * `bottom` of the part of the map that no panel covers.
  */
-export function TripMap({ stop, stopKind, cameraMode, viewport, onUserPan }) {
+export function TripMap({ stop, stopKind, cameraMode, viewport, isCompact, onUserPan }) {
   const { route, pose, progress, offsetMeters, status } = useGuidance((snapshot) => snapshot);
   const position = usePosition();
   const vehicle = pose ?? position;
@@ -33,8 +34,9 @@ export function TripMap({ stop, stopKind, cameraMode, viewport, onUserPan }) {
   const isLookingAhead = cameraMode !== 'overview' && Boolean(route && vehicle);
   const lookAheadPoints = isLookingAhead ? viewport.height * LOOK_AHEAD_RATIO : 0;
 
-  // A fitted view keeps its ends clear of the buttons over the map.
-  const sidePoints = isLookingAhead ? 0 : sizes.touchTarget;
+  // A fitted view keeps its ends clear of the buttons over the map. Compact ones are side by side.
+  const leftPoints = isLookingAhead ? 0 : BUTTON_COLUMN_WIDTH;
+  const rightPoints = isCompact ? 2 * leftPoints : leftPoints;
 
   function getCamera() {
     if (cameraMode === 'manual') return null;
@@ -56,8 +58,8 @@ export function TripMap({ stop, stopKind, cameraMode, viewport, onUserPan }) {
       padding={{
         top: viewport.top + lookAheadPoints,
         bottom: viewport.bottom,
-        left: sidePoints,
-        right: sidePoints,
+        left: leftPoints,
+        right: rightPoints,
       }}
       markers={markers}
       lines={lines}

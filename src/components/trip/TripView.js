@@ -46,6 +46,7 @@ export function TripView({ order, needsSettlement }) {
         stopKind={stopKind}
         cameraMode={cameraMode}
         viewport={{ top: mapArea.y, height: mapArea.height, bottom: sheetHeight }}
+        isCompact={isCompact && isDriving}
         onUserPan={() => setCameraMode('manual')}
       />
       <View style={[styles.banner, { paddingTop: insets.top + spacing.sm }]}>

@@ -62,7 +62,10 @@ export function WaitingTime({ order }) {
       ) : (
         <>
           {arrivalAt ? <Figure label={t('trip.flightEta')} value={formatTime(arrivalAt)} /> : null}
-          <Figure label={t('trip.pickupTime')} value={formatTime(order.scheduledPickupAt)} />
+          <Figure
+            label={t('trip.pickupTime', { zone: order.timeZoneAbbreviation })}
+            value={formatTime(order.scheduledPickupAt)}
+          />
         </>
       )}
     </Row>
