@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Mapping
+from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 from typing import Any
 
@@ -19,17 +19,21 @@ MAX_FIELD_ERROR_COUNT = 20
 logger = structlog.get_logger()
 
 
-def convert_validation_errors(errors: Iterable[Mapping[str, Any]]) -> InvalidFieldsError:
+def convert_validation_error(error: Mapping[str, Any]) -> FieldError:
+    path, message = [str(part) for part in error["loc"]], error["msg"]
+    if len(path) > 1 and path[0] in REQUEST_PARTS:
+        path = path[1:]
+    if error["type"] == "json_invalid":
+        # FastAPI gives the offset in place of a field's name.
+        path, message = [], f"invalid JSON at character offset {path[-1]}"
+    return FieldError(field=".".join(path) or "body", code=error["type"], message=message)
+
+
+def convert_validation_errors(errors: Sequence[Mapping[str, Any]]) -> InvalidFieldsError:
     """Convert Pydantic's errors, leaving out the input values, which can hold a password."""
-    field_errors = []
-    for error in list(errors)[:MAX_FIELD_ERROR_COUNT]:
-        path = [str(part) for part in error["loc"]]
-        if len(path) > 1 and path[0] in REQUEST_PARTS:
-            path = path[1:]
-        field_errors.append(
-            FieldError(field=".".join(path) or "body", code=error["type"], message=error["msg"])
-        )
-    return InvalidFieldsError(field_errors)
+    return InvalidFieldsError(
+        [convert_validation_error(error) for error in errors[:MAX_FIELD_ERROR_COUNT]]
+    )
 
 
 def build_error_response(error: ApiError) -> JSONResponse:

@@ -68,10 +68,24 @@ def convert_blank_to_none(value: object) -> object:
     return None if isinstance(value, str) and not value.strip() else value
 
 
-BLANK_AS_NONE = BeforeValidator(convert_blank_to_none)
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
 
-ShortText = Annotated[str, constrain_line(100)]
-LineText = Annotated[str, constrain_line(200)]
+
+def join_lines(value: object) -> object:
+    """A pasted address or name can hold line breaks, tabs and no-break spaces."""
+    return collapse_whitespace(value) if isinstance(value, str) else value
+
+
+def normalize_keyword(value: object) -> object:
+    return value.strip().lower() if isinstance(value, str) else value
+
+
+BLANK_AS_NONE = BeforeValidator(convert_blank_to_none)
+ANY_CASE = BeforeValidator(normalize_keyword)
+
+ShortText = Annotated[str, constrain_line(100), BeforeValidator(join_lines)]
+LineText = Annotated[str, constrain_line(200), BeforeValidator(join_lines)]
 LongText = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=1000, pattern=MULTILINE_PATTERN)
 ]

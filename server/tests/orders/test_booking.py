@@ -134,3 +134,24 @@ def test_blank_optional_field_is_the_same_as_null(factory, name):
     blank_order, null_order = (factory.create_order(**{name: value}) for value in (" ", None))
 
     assert blank_order[name] == null_order[name]
+
+
+@pytest.mark.parametrize("separator", ["\r\n", "\t", "\N{NO-BREAK SPACE}", "  "])
+def test_pasted_address_becomes_one_line(factory, separator):
+    order = factory.create_order(dropoff={**CITY_STOP, "address": f"Unit 2,{separator}1 Queen St"})
+
+    assert order["dropoff"]["address"] == "Unit 2, 1 Queen St"
+
+
+def test_type_and_direction_ignore_case_and_surrounding_spaces(factory):
+    order = factory.create_order(type=" Immediate", direction="FROM_AIRPORT ")
+
+    assert (order["type"], order["direction"]) == ("immediate", "from_airport")
+
+
+def test_malformed_json_is_reported_on_the_body_with_its_offset(operator):
+    headers = {"Content-Type": "application/json"}
+
+    response = operator.post("/operator/orders", content='{"bags": 1 "notes"}', headers=headers)
+
+    assert response.json()["message"] == "body: invalid JSON at character offset 11"

@@ -137,3 +137,33 @@ def test_repeated_no_show_pays_once(context, driver, order, clock):
     report_no_show(driver, order).raise_for_status()
 
     assert list_ledger_amounts(context) == [4000]
+
+
+@pytest.mark.parametrize(
+    ("boarding_minutes", "expected_kinds"), [(60, []), (61, ["trip_needs_settlement"])]
+)
+def test_landing_reported_after_completion_raises_an_alert_for_unpaid_waiting(
+    factory, operator, flight_feed, driver, clock, boarding_minutes, expected_kinds
+):
+    order = factory.create_trip(driver, "arrived", flight=build_arrival("06:00"))
+    clock.shift(timedelta(minutes=boarding_minutes))
+    driver.send_stage(order, "on_board")
+    driver.send_stage(order, "completed")
+    clock.shift(timedelta(hours=1))
+
+    send_update(flight_feed, "06:00", actualArrival=format_local_time("06:00"))
+
+    assert operator.list_alert_kinds() == expected_kinds
+
+
+def test_landing_reported_after_an_early_no_show_raises_no_alert(
+    factory, operator, flight_feed, driver, clock
+):
+    order = factory.create_trip(driver, "arrived", flight=build_arrival("06:00"))
+    clock.shift(timedelta(minutes=35))
+    report_no_show(driver, order).raise_for_status()
+    clock.shift(timedelta(hours=1))
+
+    send_update(flight_feed, "06:00", actualArrival=format_local_time("06:00"))
+
+    assert operator.list_alert_kinds() == []

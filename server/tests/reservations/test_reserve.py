@@ -1,8 +1,11 @@
 from datetime import date, timedelta
 from functools import partial
+from uuid import UUID
 
 import pytest
 
+from landside.auth.errors import AccountSuspendedError
+from landside.reservations.service import reserve_order
 from tests.support.clock import format_local_time
 from tests.support.concurrency import run_concurrently
 from tests.support.flights import build_arrival, send_update
@@ -139,3 +142,11 @@ def test_cancelled_reservation_reopens(factory, driver, reservation):
 
 def test_cancel_returns_404_for_another_drivers_reservation(factory, reservation):
     assert cancel(factory.create_driver(), reservation).status_code == 404
+
+
+def test_driver_suspended_after_authentication_cannot_reserve(context, factory, operator, driver):
+    order = factory.create_reservation()
+    operator.post(f"/operator/drivers/{driver.id}/suspend")
+
+    with pytest.raises(AccountSuspendedError), context.begin_transaction() as session:
+        reserve_order(session, UUID(order["id"]), driver.id)

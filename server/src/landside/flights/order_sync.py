@@ -15,6 +15,7 @@ from landside.orders.holds import hold_if_disrupted
 from landside.orders.itinerary import calculate_pickup_time, change_terminal
 from landside.orders.models import Order
 from landside.orders.queries import lock_order_and_driver
+from landside.orders.waiting import alert_incorrect_waiting_pay
 from landside.reservations.conflicts import update_conflicts
 
 NOTIFIABLE_SHIFT = timedelta(minutes=15)
@@ -70,3 +71,5 @@ def sync_orders(session: Session, flight: Flight, changed_fields: set[str]) -> N
         order = lock_order_and_driver(session, order_id)
         if order.flight_id == flight.id and order.status not in FINAL_STATUSES:
             sync_order(session, order, flight, changed_fields)
+    if "landed_at" in changed_fields:
+        alert_incorrect_waiting_pay(session, flight)

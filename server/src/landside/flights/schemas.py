@@ -16,7 +16,13 @@ from pydantic_core import PydanticCustomError
 
 from landside.airports.schemas import AirportCode, TerminalCode
 from landside.errors import FieldError
-from landside.fields import ShortText, Timestamp, constrain_line, convert_blank_to_none
+from landside.fields import (
+    ShortText,
+    Timestamp,
+    constrain_line,
+    convert_blank_to_none,
+    normalize_keyword,
+)
 from landside.flights.models import FlightMovement, FlightStatus
 from landside.schemas import ApiModel, RequestModel
 
@@ -34,10 +40,9 @@ def normalize_flight_number(text: str) -> str:
 
 
 def normalize_status(value: object) -> object:
-    """Accept any letter case, and the American spelling that many data sources use."""
-    if not isinstance(value, str):
-        return value
-    return value.strip().lower().replace("canceled", "cancelled")
+    """Many data sources use the American spelling."""
+    keyword = normalize_keyword(value)
+    return FlightStatus.CANCELLED if keyword == "canceled" else keyword
 
 
 FlightNumber = Annotated[str, constrain_line(12), AfterValidator(normalize_flight_number)]

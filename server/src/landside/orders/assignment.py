@@ -6,10 +6,11 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
+from landside.auth.errors import AccountSuspendedError
 from landside.clock import get_current_time
 from landside.dispatch.models import Offer, OfferResult
 from landside.drivers.licence import LicenceExpiredError, check_licence
-from landside.drivers.models import Driver
+from landside.drivers.models import Driver, DriverStatus
 from landside.events.schemas import OrderChange
 from landside.orders.enums import (
     UNASSIGNED_STATUSES,
@@ -52,6 +53,9 @@ def check_seats(order: Order, driver: Driver) -> None:
 
 
 def check_can_take_order(session: Session, order: Order, driver: Driver) -> None:
+    # A suspension can commit between the request's authentication and its lock.
+    if driver.status == DriverStatus.SUSPENDED:
+        raise AccountSuspendedError("driver has status=suspended")
     check_not_held(order)
     check_seats(order, driver)
     check_licence(driver, max(get_current_time(), order.scheduled_pickup_at))

@@ -7,6 +7,7 @@ from pydantic import Field
 from landside.airports.schemas import AirportCode, TerminalCode
 from landside.dispatch.schemas import OfferRecord
 from landside.fields import (
+    ANY_CASE,
     BLANK_AS_NONE,
     Cents,
     LineText,
@@ -38,8 +39,8 @@ class StopRequest(PointRequest):
 
 class CreateOrderRequest(RequestModel):
     booking_reference: ShortText
-    type: OrderType
-    direction: Direction
+    type: Annotated[OrderType, ANY_CASE]
+    direction: Annotated[Direction, ANY_CASE]
     airport_code: AirportCode
     terminal: Annotated[TerminalCode | None, BLANK_AS_NONE] = None
     pickup: StopRequest

@@ -50,11 +50,11 @@ def get_waiting_pay_start(order: Order) -> datetime | None:
 
 
 def calculate_waiting_minutes(order: Order) -> int:
-    """Return the whole minutes of paid waiting until boarding, or until now."""
+    """Return the whole minutes of paid waiting until boarding or cancellation, or until now."""
     start = get_waiting_pay_start(order)
     if start is None:
         return 0
-    end = order.on_board_at or get_current_time()
+    end = order.on_board_at or order.cancelled_at or get_current_time()
     return max(0, (end - start) // timedelta(minutes=1))
 
 

@@ -8,17 +8,13 @@ from anyascii import anyascii
 from pydantic import AfterValidator, StringConstraints
 from pydantic_core import PydanticCustomError
 
-from landside.fields import MULTILINE_PATTERN
+from landside.fields import MULTILINE_PATTERN, collapse_whitespace
 
 DISALLOWED_ABA_CHARACTER = re.compile(r"[^A-Za-z0-9 ^_\[\]',?;:=#/.*()&%!$@+-]")
 # Whitespace, the hyphen, and the Unicode dashes that a paste can bring.
 DIGIT_SEPARATOR = re.compile(r"[\s\u2010-\u2015-]")
 # Emoji and their modifiers, which anyascii would spell out as ":taxi:".
 SYMBOL_CATEGORIES = ("So", "Sk")
-
-
-def collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())
 
 
 def convert_to_aba_text(text: str) -> str:
