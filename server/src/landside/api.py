@@ -17,6 +17,7 @@ from landside.locations import endpoints as locations
 from landside.operators import endpoints as operators
 from landside.orders import endpoints as orders
 from landside.orders import operator_endpoints as operator_orders
+from landside.orders import relay_endpoints as relay
 from landside.password_resets import endpoints as password_resets
 from landside.payouts import endpoints as payouts
 from landside.payouts import method_endpoints as payout_methods
@@ -56,6 +57,7 @@ ROUTERS = [
     payouts.driver_router,
     recordings.driver_router,
     recordings.operator_router,
+    relay.operator_router,
     reservations.driver_router,
     routing.driver_router,
     statements.driver_router,

@@ -7,18 +7,18 @@ from tests.support.auth import log_in
 from tests.support.concurrency import run_concurrently
 
 
-def refresh(client, token):
+def refresh_tokens(client, token):
     return client.post("/auth/refresh", json={"refreshToken": token})
 
 
 def test_refresh_returns_a_working_access_token(client, driver):
-    driver.token = refresh(client, driver.refresh_token).json()["accessToken"]
+    driver.token = refresh_tokens(client, driver.refresh_token).json()["accessToken"]
 
     assert driver.get("/me").status_code == 200
 
 
 def test_refresh_token_stays_valid_after_use(client, driver):
-    responses = run_concurrently([lambda: refresh(client, driver.refresh_token)] * 3)
+    responses = run_concurrently([lambda: refresh_tokens(client, driver.refresh_token)] * 3)
 
     assert [response.status_code for response in responses] == [200] * 3
 
@@ -31,7 +31,7 @@ def test_expired_access_token_returns_invalid_token(driver, clock):
 
 
 def test_access_token_cannot_refresh(client, driver):
-    assert refresh(client, driver.token).json()["code"] == "invalid_token"
+    assert refresh_tokens(client, driver.token).json()["code"] == "invalid_token"
 
 
 def test_refresh_token_cannot_authorise_a_request(driver):
@@ -55,7 +55,7 @@ def test_replaced_session_fails_on_http(client, driver):
 def test_replaced_session_fails_on_refresh(client, driver):
     log_in(client, driver.email).raise_for_status()
 
-    assert refresh(client, driver.refresh_token).json()["code"] == "session_replaced"
+    assert refresh_tokens(client, driver.refresh_token).json()["code"] == "session_replaced"
 
 
 def test_replaced_session_gets_no_offers(client, factory, driver):

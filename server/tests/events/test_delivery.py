@@ -19,24 +19,24 @@ def published_events(context, monkeypatch):
     return events
 
 
-def acknowledge(driver, event_id):
+def acknowledge_event(driver, event_id):
     driver.post("/events/acknowledge", json={"eventIds": [event_id]}).raise_for_status()
 
 
 def test_acknowledged_event_is_not_delivered_again(driver, event_id):
-    acknowledge(driver, event_id)
+    acknowledge_event(driver, event_id)
 
     assert driver.list_events() == []
 
 
 def test_acknowledged_event_stays_in_the_notifications_list(driver, event_id):
-    acknowledge(driver, event_id)
+    acknowledge_event(driver, event_id)
 
     assert driver.list_notification_kinds() == ["cancelled"]
 
 
 def test_driver_cannot_acknowledge_another_drivers_event(factory, driver, event_id):
-    acknowledge(factory.create_driver(), event_id)
+    acknowledge_event(factory.create_driver(), event_id)
 
     assert len(driver.list_events()) == 1
 

@@ -17,7 +17,7 @@ def reservation(factory, driver):
     return factory.create_reservation(format_local_time("10:00"), driver=driver)
 
 
-def cancel(driver, order):
+def cancel_reservation(driver, order):
     return driver.delete(f"/reservations/{order['id']}")
 
 
@@ -117,7 +117,7 @@ def test_reservation_can_be_cancelled_until_two_hours_before_pickup(
 ):
     clock.shift(timedelta(hours=2, seconds=seconds_late))
 
-    assert cancel(driver, reservation).status_code == expected_status
+    assert cancel_reservation(driver, reservation).status_code == expected_status
 
 
 @pytest.mark.parametrize(("seconds_late", "expected"), [(0, True), (1, False)])
@@ -131,17 +131,17 @@ def test_cancellation_limit_uses_the_live_pickup_time(factory, flight_feed, driv
     order = factory.create_reservation(flight=build_arrival("07:50"), driver=driver)
     send_update(flight_feed, "07:50", estimatedArrival=format_local_time("07:39"))
 
-    assert cancel(driver, order).json()["code"] == "cancellation_window_closed"
+    assert cancel_reservation(driver, order).json()["code"] == "cancellation_window_closed"
 
 
 def test_cancelled_reservation_reopens(factory, driver, reservation):
-    cancel(driver, reservation)
+    cancel_reservation(driver, reservation)
 
     assert factory.create_driver().reserve(reservation).status_code == 200
 
 
 def test_cancel_returns_404_for_another_drivers_reservation(factory, reservation):
-    assert cancel(factory.create_driver(), reservation).status_code == 404
+    assert cancel_reservation(factory.create_driver(), reservation).status_code == 404
 
 
 def test_driver_suspended_after_authentication_cannot_reserve(context, factory, operator, driver):

@@ -11,7 +11,7 @@ from tests.support.auth import log_in
 
 
 @pytest.fixture
-def flushed(monkeypatch):
+def flush_event(monkeypatch):
     """Set once the replica has saved a batch of positions."""
     event = Event()
 
@@ -23,11 +23,11 @@ def flushed(monkeypatch):
     return event
 
 
-def test_driver_online_over_the_socket_receives_an_offer(factory, driver, connect, flushed):
+def test_driver_online_over_the_socket_receives_an_offer(factory, driver, connect, flush_event):
     phone = connect(driver.token)
     phone.call("online", {"online": True})
     phone.emit("location", {**NEAR_AIRPORT, "at": get_current_time().isoformat()})
-    flushed.wait(10)
+    flush_event.wait(10)
 
     order = factory.create_order()
 

@@ -8,7 +8,6 @@ from landside.context import Context
 from landside.dispatch.models import Offer
 from landside.dispatch.schemas import OfferRecord
 from landside.dispatch.service import dispatch_after_commit
-from landside.drivers.models import Driver
 from landside.errors import NotFoundError, describe_errors
 from landside.fields import ShortText, Timestamp
 from landside.operators.audit import record_audit
@@ -23,8 +22,6 @@ from landside.orders.operator_schemas import (
     OperatorOrderResponse,
     OrderHistoryResponse,
     OrderPatch,
-    RelayRequest,
-    RelayResponse,
 )
 from landside.orders.pricing import calculate_breakdown
 from landside.orders.queries import get_order, lock_order_and_driver
@@ -163,20 +160,3 @@ def release_hold(order_id: UUID, context: Context, api_key: OperatorKey) -> Oper
         holds.release_hold(session, order)
         record_audit(session, api_key, "release_hold", order.id)
     return build_response(dispatch_after_commit(context, order))
-
-
-@operator_router.post("/relay/resolve", responses=describe_errors(NotFoundError))
-def resolve_relay_pin(request: RelayRequest, context: Context) -> RelayResponse:
-    """Tell the phone system whom to connect. A PIN resolves only while its order is active."""
-    statement = (
-        select(
-            Order.id.label("order_id"), Order.passenger_phone, Driver.phone.label("driver_phone")
-        )
-        .join(Driver)
-        .where(Order.relay_pin == request.pin)
-    )
-    with context.begin_transaction() as session:
-        row = session.execute(statement).one_or_none()
-    if row is None:
-        raise NotFoundError("pin matches no active order")
-    return RelayResponse.model_validate(row)

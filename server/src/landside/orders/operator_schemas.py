@@ -101,13 +101,3 @@ class InterruptedTripResponse(ApiModel):
 class OrderHistoryResponse(OperatorOrderResponse):
     offers: list[OfferRecord] = Field(description="The latest 100, newest first.")
     interrupted_trips: list[InterruptedTripResponse]
-
-
-class RelayRequest(RequestModel):
-    pin: Annotated[str, Field(pattern=r"^[0-9]{1,12}$")]
-
-
-class RelayResponse(ApiModel):
-    order_id: UUID
-    passenger_phone: str
-    driver_phone: str
