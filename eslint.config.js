@@ -15,17 +15,22 @@ const adapterImports = {
 const nativeModuleImports = {
   group: [
     '@notifee/*',
+    '@react-native-community/netinfo',
     '@react-native-firebase/*',
     'expo-audio',
     'expo-background-task',
     'expo-camera',
+    'expo-file-system',
+    'expo-haptics',
     'expo-image-picker',
+    'expo-keep-awake',
     'expo-location',
     'expo-print',
     'expo-secure-store',
     'expo-sharing',
     'expo-speech',
     'expo-task-manager',
+    'expo-web-browser',
     'react-native-maps',
   ],
   message: 'Only src/adapters imports this native module.',
@@ -55,6 +60,8 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   prettierConfig,
+  // With no type checker, only these find an import of a name that its module does not export.
+  { rules: { 'import/named': 'error', 'import/default': 'error' } },
   {
     files: [...TEST_FILES, 'testSupport/**'],
     languageOptions: {

@@ -11,8 +11,11 @@ export { createDeferred, waitForever } from './promises';
 export { getCurrentRoute, navigateTo, renderApp, renderWithOrders, restartApp } from './renderApp';
 export {
   advanceTime,
+  CACHE_WRITE_DELAY_MS,
+  MAX_RECONNECT_DELAY_MS,
   restartServices,
   startTestServices,
   TEST_START_TIME,
+  waitForIdle,
 } from './testEnvironment';
 export { pressButton, pressRole, typeText } from './userActions';

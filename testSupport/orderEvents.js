@@ -3,11 +3,9 @@ import { act } from '@testing-library/react-native';
 import { buildOffer } from '../dev/fakes/api/offers';
 import { buildFlight, summarizeOrder } from '../dev/fakes/api/orders';
 import { addMinutes, buildReservation } from '../dev/fakes/api/reservations';
-import { advanceTime, TEST_START_TIME } from './testEnvironment';
+import { advanceTime, TEST_START_TIME, waitForIdle } from './testEnvironment';
 
 const EVENT_NAMES = { pickup_shifted: 'flight_update', held: 'order_hold' };
-// Long enough for the requests that an event causes.
-const SETTLE_DURATION_MS = 50;
 
 /** Replaces the order in the fake API with `order`, and sends the event of `kind` about it. */
 export async function sendOrderChange(api, kind, order, fields) {
@@ -26,7 +24,7 @@ export async function sendOrderChange(api, kind, order, fields) {
   });
   const event = api.state.unacknowledgedEvents.at(-1);
   if (event.payload.shouldNotify) api.state.notifications.unshift(event);
-  await advanceTime(SETTLE_DURATION_MS);
+  await waitForIdle();
 }
 
 /** Delays the flight of the fake API's first order, which moves its pick-up as far. */

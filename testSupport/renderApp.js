@@ -2,15 +2,12 @@ import { act, render } from '@testing-library/react-native';
 
 import App from '../App';
 import { navigationRef } from '../src/navigation/navigationRef';
-import { advanceTime, restartServices, startTestServices } from './testEnvironment';
-
-// Long enough for queries to settle and for a screen transition to end.
-const SETTLE_DURATION_MS = 50;
+import { advanceTime, restartServices, startTestServices, waitForIdle } from './testEnvironment';
 
 async function mountApp(adapters) {
   render(<App adapters={adapters} />);
   await advanceTime();
-  await advanceTime(SETTLE_DURATION_MS);
+  await waitForIdle();
 }
 
 /** Renders the whole app. Takes the options of `startTestServices`; returns `{ api, adapters }`. */
@@ -28,7 +25,7 @@ export async function restartApp(adapters) {
 
 export async function navigateTo(routeName, params) {
   act(() => navigationRef.navigate(routeName, params));
-  await advanceTime(SETTLE_DURATION_MS);
+  await waitForIdle();
 }
 
 /** `{ name, params }` of the focused screen. */

@@ -12,6 +12,12 @@ import { startServices } from '../src/services/startServices';
 /** The time at which every test starts: 1 pm in Melbourne. */
 export const TEST_START_TIME = '2027-03-02T13:00:00+11:00';
 
+/** The query cache is stored at most this often. */
+export const CACHE_WRITE_DELAY_MS = 1000;
+export const MAX_RECONNECT_DELAY_MS = 30_000;
+
+const IDLE_DELAY_MS = 50;
+
 let stopServices = null;
 
 function stopApp() {
@@ -29,6 +35,11 @@ afterEach(() => {
 /** Advances the fake clock by `durationMs`, and runs the timers and promises that become due. */
 export function advanceTime(durationMs = 0) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Lets the requests, renders and screen transition that follow an action finish. */
+export function waitForIdle() {
+  return advanceTime(IDLE_DELAY_MS);
 }
 
 /** Starts the services again over the same storage, as after the system has ended the process. */

@@ -8,7 +8,7 @@ import { pressButton } from './userActions';
 
 const PICKUP_CORNER = { north: 1000, east: 1000 };
 
-export const DROPOFF_ROUTE = buildRoute(
+const DROPOFF_ROUTE = buildRoute(
   [
     PICKUP_CORNER,
     { north: 3000, east: 1000, maneuver: { roadName: 'Riverside Quay' } },

@@ -1,13 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime } from './testEnvironment';
-
-// Long enough for a request to the fake API and the render that follows it.
-const SETTLE_DURATION_MS = 50;
+import { advanceTime, waitForIdle } from './testEnvironment';
 
 export async function pressRole(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(SETTLE_DURATION_MS);
+  await waitForIdle();
 }
 
 export function pressButton(name) {

@@ -6,7 +6,7 @@ import { colors, fonts, radii, spacing } from '../../src/styles/tokens';
 
 const VISIBLE_DURATION_MS = 5000;
 
-/** Stands in for the system's banner. It stays while the fake app state is in the background. */
+/** A fake of the system's banner. It stays while the fake app state is in the background. */
 export function FakeNotificationBanner({ fakes: { push, appState } }) {
   const notification = useStore(push.newestDisplayedStore);
   const isForeground = useStore({ subscribe: appState.subscribe, getState: appState.isForeground });

@@ -1,5 +1,4 @@
 const FIX_INTERVAL_MS = 1000;
-const BACKGROUND_INTERVAL_MS = 5000;
 const PARKED_NEAR_MELBOURNE_AIRPORT = { lat: -37.69, lng: 144.87 };
 const STATIONARY = { heading: null, speedMps: 0, accuracyMeters: 5 };
 
@@ -35,8 +34,9 @@ export function createFakeLocation() {
     defineBackgroundTask(onFixes) {
       backgroundHandler = onFixes;
     },
-    async startBackgroundUpdates() {
-      backgroundTimer ??= setInterval(runBackgroundTask, BACKGROUND_INTERVAL_MS);
+    async startBackgroundUpdates({ intervalMs }) {
+      clearInterval(backgroundTimer);
+      backgroundTimer = setInterval(runBackgroundTask, intervalMs);
     },
     async stopBackgroundUpdates() {
       clearInterval(backgroundTimer);

@@ -36,7 +36,7 @@ function mockFile({ exists }) {
 }
 
 describe('startRecording', () => {
-  it('lets the platform end the file', async () => {
+  test('lets the platform end the file', async () => {
     const recorder = mockRecorder();
 
     await audioRecorder.startRecording(OPTIONS);
@@ -44,7 +44,7 @@ describe('startRecording', () => {
     expect(recorder.record).toHaveBeenCalledWith({ forDuration: 120 });
   });
 
-  it('returns a path that is relative to the document directory', async () => {
+  test('returns a path that is relative to the document directory', async () => {
     mockRecorder();
 
     const { path } = await audioRecorder.startRecording(OPTIONS);
@@ -52,7 +52,7 @@ describe('startRecording', () => {
     expect(path).toBe('ExpoAudio/recording-1.m4a');
   });
 
-  it('records in the background without notifications on iOS only', async () => {
+  test('records in the background without notifications on iOS only', async () => {
     mockRecorder();
 
     await audioRecorder.startRecording({ ...OPTIONS, hasNotificationPermission: false });
@@ -62,7 +62,7 @@ describe('startRecording', () => {
     );
   });
 
-  it('releases a recorder that fails to start', async () => {
+  test('releases a recorder that fails to start', async () => {
     const recorder = mockRecorder();
     recorder.prepareToRecordAsync.mockRejectedValue(new Error('Audio session is busy'));
 
@@ -71,7 +71,15 @@ describe('startRecording', () => {
     expect(recorder.release).toHaveBeenCalled();
   });
 
-  it('releases the recorder on stop', async () => {
+  test('calls onFinish when the platform ends the file', async () => {
+    const recorder = mockRecorder();
+
+    await audioRecorder.startRecording(OPTIONS);
+
+    expect(recorder.addListener).toHaveBeenCalledWith('recordingStatusUpdate', OPTIONS.onFinish);
+  });
+
+  test('releases the recorder on stop', async () => {
     const recorder = mockRecorder();
     const recording = await audioRecorder.startRecording(OPTIONS);
 
@@ -82,13 +90,13 @@ describe('startRecording', () => {
 });
 
 describe('getFormPart', () => {
-  it('resolves the path against the current document directory', () => {
+  test('resolves the path against the current document directory', () => {
     mockFile({ exists: true });
 
     expect(audioRecorder.getFormPart('Audio/a.m4a').uri).toBe('file:///data/Audio/a.m4a');
   });
 
-  it('returns null for a missing file', () => {
+  test('returns null for a missing file', () => {
     mockFile({ exists: false });
 
     expect(audioRecorder.getFormPart('Audio/a.m4a')).toBeNull();

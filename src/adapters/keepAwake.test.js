@@ -7,10 +7,11 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 
-it('releases the tag that it activated', () => {
-  keepAwake.activate();
+test.each([
+  ['activate', activateKeepAwakeAsync],
+  ['deactivate', deactivateKeepAwake],
+])('%s passes the tag to the library', (method, expectedFunction) => {
+  keepAwake[method]('tag-1');
 
-  keepAwake.deactivate();
-
-  expect(deactivateKeepAwake).toHaveBeenCalledWith(activateKeepAwakeAsync.mock.lastCall[0]);
+  expect(expectedFunction).toHaveBeenCalledWith('tag-1');
 });

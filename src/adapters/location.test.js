@@ -82,3 +82,13 @@ test('removes a watch that is stopped before it has started', async () => {
 
   expect(remove).toHaveBeenCalledTimes(1);
 });
+
+test('reports a watch that fails to start', async () => {
+  const error = new Error('Location permission is required');
+  Location.watchPositionAsync.mockRejectedValue(error);
+  const onError = jest.fn();
+
+  await location.watchPosition(jest.fn(), onError)();
+
+  expect(onError).toHaveBeenCalledWith(error);
+});

@@ -4,7 +4,7 @@ import { speech } from './speech';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn() }));
 
-it('speaks Australian English in an audio session of its own', () => {
+test('speaks Australian English in an audio session of its own', () => {
   speech.speak('Turn left.');
 
   expect(Speech.speak).toHaveBeenCalledWith('Turn left.', {

@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider, useInfiniteQuery } from '@tanstack/re
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { advanceTime, pressButton } from '../../testSupport';
+import { advanceTime, pressButton, waitForever } from '../../testSupport';
 import { PagedList } from './PagedList';
 import { Text } from './Text';
 
@@ -48,7 +48,7 @@ async function fireListEvent(eventName) {
 }
 
 test('shows a skeleton before the first page arrives', async () => {
-  await renderList(() => new Promise(() => {}));
+  await renderList(waitForever);
 
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });

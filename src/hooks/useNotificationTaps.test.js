@@ -4,6 +4,7 @@ import {
   advanceTime,
   buildOffer,
   buildReservation,
+  CACHE_WRITE_DELAY_MS,
   getCurrentRoute,
   navigateTo,
   pressButton,
@@ -11,9 +12,9 @@ import {
   restartApp,
   sendFlightDelay,
   typeText,
+  waitForIdle,
 } from '../../testSupport';
 
-const CACHE_WRITE_DELAY_MS = 1000;
 const ORDER_ROUTE = { name: 'OrderDetail', params: { orderId: 'order-1' } };
 
 /** Leaves the app in the background, with one displayed notification about a flight delay. */
@@ -28,7 +29,7 @@ async function renderWithNotification() {
 async function tapNotification({ push, appState }, notification) {
   await act(() => push.tap(notification.id));
   act(() => appState.setIsForeground(true));
-  await advanceTime(50);
+  await waitForIdle();
 }
 
 async function launchFromNotification(adapters, notification) {

@@ -1,12 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { markNotificationsRead } from '../services/notificationHistory';
 import { queryClient } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
-import { fetchRoute } from '../services/routesApi';
 import { listItems } from '../utils/pagination';
-import { buildRouteLines, decodeRoute } from '../utils/routeGeometry';
 import { useNotifications } from './useNotifications';
 import { useOrder } from './useOrder';
 import { useSchedule } from './useSchedule';
@@ -37,19 +34,4 @@ export function useOrderDetail(orderId) {
     isUnavailable: query.error?.status === 404,
     wasUnassigned: lastChange?.kind === 'unassigned',
   };
-}
-
-function selectRouteLines(route) {
-  return buildRouteLines(decodeRoute(route));
-}
-
-/** The map lines of the trip from pick-up to drop-off; undefined until, or unless, they load. */
-export function useTripLines({ id, pickup, dropoff }) {
-  return useQuery({
-    // A stop moves with a terminal change, and becomes exact once the order is the driver's.
-    queryKey: ['tripRoute', id, pickup, dropoff],
-    queryFn: () => fetchRoute(id, { leg: 'dropoff' }),
-    select: selectRouteLines,
-    meta: { isPersisted: false },
-  }).data;
 }

@@ -31,19 +31,19 @@ async function driveNorth({ location }, distanceMeters) {
 }
 
 describe('directions', () => {
-  it('show the next maneuver and its distance', async () => {
+  test('show the next maneuver and its distance', async () => {
     await renderApp({ arrange: arrangeTrip() });
 
     expect(screen.getByLabelText('In 1 km: Drive onto Road 1.')).toBeOnTheScreen();
   });
 
-  it('show the time, distance and arrival time in the airport’s zone', async () => {
+  test('show the time, distance and arrival time in the airport’s zone', async () => {
     await renderApp({ arrange: arrangeTrip() });
 
     expect(screen.getByText('3 min · 2 km · 1:03 pm')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Hook turn: keep left', { isHookTurn: true }],
     ['Roundabout, exit 3', { type: 'roundabout', roundaboutExit: 3 }],
   ])('show "%s"', async (expectedText, maneuver) => {
@@ -52,7 +52,7 @@ describe('directions', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('name the lanes to use', async () => {
+  test('name the lanes to use', async () => {
     const lanes = [
       { directions: ['straight'], isValid: false },
       { directions: ['straight', 'right'], isValid: true },
@@ -63,13 +63,13 @@ describe('directions', () => {
     expect(screen.getByLabelText('Use lane 2 of 2, counted from the left')).toBeOnTheScreen();
   });
 
-  it('claim no live traffic on a route that has none', async () => {
+  test('claim no live traffic on a route that has none', async () => {
     await renderApp({ arrange: arrangeTrip() });
 
     expect(screen.queryByText('Live traffic')).toBeNull();
   });
 
-  it('are spoken as the vehicle nears the turn', async () => {
+  test('are spoken as the vehicle nears the turn', async () => {
     const { adapters } = await renderApp({ arrange: arrangeTrip() });
 
     await driveNorth(adapters, 660);
@@ -77,7 +77,7 @@ describe('directions', () => {
     expect(adapters.speech.spokenTexts).toEqual(['Road 0 now', 'Road 1 in 400 metres']);
   });
 
-  it('are not spoken when muted', async () => {
+  test('are not spoken when muted', async () => {
     const { adapters } = await renderApp({ arrange: arrangeTrip() });
     await pressButtons('Mute directions');
 
@@ -86,7 +86,7 @@ describe('directions', () => {
     expect(adapters.speech.spokenTexts).toEqual(['Road 0 now']);
   });
 
-  it('follow the cached route to the drop-off after an offline restart', async () => {
+  test('follow the cached route to the drop-off after an offline restart', async () => {
     const { api, adapters } = await renderApp({ arrange: arrangeTrip() });
     act(() => api.setIsReachable(false));
     await pressButtons('Arrived at pick-up', 'Passenger on board');
@@ -99,13 +99,13 @@ describe('directions', () => {
 });
 
 describe('when the routing engine is down', () => {
-  it('says that directions are unavailable', async () => {
+  test('says that directions are unavailable', async () => {
     await renderWithPickupRoute(undefined);
 
     expect(screen.getByText('Directions unavailable')).toBeOnTheScreen();
   });
 
-  it('keeps the stage button working', async () => {
+  test('keeps the stage button working', async () => {
     const { api } = await renderWithPickupRoute(undefined);
 
     await pressButtons('Arrived at pick-up');
@@ -113,7 +113,7 @@ describe('when the routing engine is down', () => {
     expect(api.state.orders[0].status).toBe('arrived');
   });
 
-  it('shows directions after Retry once it is back', async () => {
+  test('shows directions after Retry once it is back', async () => {
     const { api } = await renderWithPickupRoute(undefined);
     api.state.routes.pickup = buildRouteWithTurn();
 
@@ -130,7 +130,7 @@ describe('the camera', () => {
     return { adapters, getMapProps };
   }
 
-  it('follows the vehicle', async () => {
+  test('follows the vehicle', async () => {
     const { adapters, getMapProps } = await renderMap();
 
     await driveNorth(adapters, 300);
@@ -138,7 +138,7 @@ describe('the camera', () => {
     expect(getMapProps().camera.center.lat).toBeCloseTo(buildPoint({ north: 300 }).lat, 3);
   });
 
-  it('stops following when the driver pans', async () => {
+  test('stops following when the driver pans', async () => {
     const { getMapProps } = await renderMap();
 
     act(() => getMapProps().onUserPan());
@@ -146,7 +146,7 @@ describe('the camera', () => {
     expect(getMapProps().camera).toBeNull();
   });
 
-  it('follows again after Recentre', async () => {
+  test('follows again after Recentre', async () => {
     const { getMapProps } = await renderMap();
     const followingCamera = getMapProps().camera;
     act(() => getMapProps().onUserPan());
@@ -168,13 +168,13 @@ describe('the screen', () => {
     return spies.map((spy) => spy.mock.calls.length);
   }
 
-  it('stays awake during the trip', async () => {
+  test('stays awake during the trip', async () => {
     const { adapters } = await renderApp({ arrange: arrangeTrip() });
 
     expect(adapters.keepAwake.isActive()).toBe(true);
   });
 
-  it('may sleep after the trip', async () => {
+  test('may sleep after the trip', async () => {
     const { adapters } = await renderApp({ arrange: arrangeTrip({ status: 'on_board' }) });
 
     await pressButtons('Completed');
@@ -182,7 +182,7 @@ describe('the screen', () => {
     expect(adapters.keepAwake.isActive()).toBe(false);
   });
 
-  it('does not re-render as a whole for a fix', async () => {
+  test('does not re-render as a whole for a fix', async () => {
     const spies = spyOnRenders();
     const { adapters } = await renderApp({ arrange: arrangeTrip() });
     const initialCounts = countRenders(spies);
@@ -193,7 +193,7 @@ describe('the screen', () => {
     expect(countRenders(spies)).toEqual(initialCounts);
   });
 
-  it('does not re-render as a whole for a tick of the waiting counter', async () => {
+  test('does not re-render as a whole for a tick of the waiting counter', async () => {
     const landedAt = '2027-03-02T12:00:00+11:00';
     const waiting = { landedAt, payStartsAt: landedAt, centsPerMinute: 50 };
     const spies = spyOnRenders();

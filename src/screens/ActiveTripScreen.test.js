@@ -19,7 +19,7 @@ function renderTrip(orderOverrides, driverOverrides) {
 }
 
 describe('the stage button', () => {
-  it('leads through the three stages to the net payout', async () => {
+  test('leads through the three stages to the net payout', async () => {
     await renderTrip();
 
     await pressButtons(...STAGE_BUTTONS);
@@ -27,7 +27,7 @@ describe('the stage button', () => {
     expect(screen.getByLabelText('Trip complete, A$75.00')).toBeOnTheScreen();
   });
 
-  it('advances one stage on a double tap', async () => {
+  test('advances one stage on a double tap', async () => {
     const { api } = await renderTrip();
 
     await pressButton('Arrived at pick-up');
@@ -36,7 +36,7 @@ describe('the stage button', () => {
     expect(api.state.orders[0].status).toBe('arrived');
   });
 
-  it('says that a trip completed offline is not confirmed yet', async () => {
+  test('says that a trip completed offline is not confirmed yet', async () => {
     const { api } = await renderTrip();
     act(() => api.setIsReachable(false));
 
@@ -45,7 +45,7 @@ describe('the stage button', () => {
     expect(screen.getByText('Saved on this phone until you’re connected')).toBeOnTheScreen();
   });
 
-  it('returns to Home from the summary', async () => {
+  test('returns to Home from the summary', async () => {
     await renderTrip({ status: 'on_board' });
 
     await pressButtons('Completed', 'Done');
@@ -61,13 +61,13 @@ describe('an airport pick-up', () => {
     centsPerMinute: 50,
   };
 
-  it.each(['en_route', 'arrived'])('shows the flight’s ETA while %s', async (status) => {
+  test.each(['en_route', 'arrived'])('shows the flight’s ETA while %s', async (status) => {
     await renderTrip({ status, flight: FLIGHT });
 
     expect(screen.getByText(/1:45 pm/)).toBeOnTheScreen();
   });
 
-  it('counts the waiting time from the landing', async () => {
+  test('counts the waiting time from the landing', async () => {
     await renderTrip({ status: 'arrived', waiting });
 
     await advanceTime(24_500);
@@ -75,7 +75,7 @@ describe('an airport pick-up', () => {
     expect(screen.getByText('1:08:24')).toBeOnTheScreen();
   });
 
-  it('shows the waiting pay for whole minutes', async () => {
+  test('shows the waiting pay for whole minutes', async () => {
     await renderTrip({ status: 'arrived', waiting });
 
     await advanceTime(59_000);
@@ -83,7 +83,7 @@ describe('an airport pick-up', () => {
     expect(screen.getByText('A$4.00')).toBeOnTheScreen();
   });
 
-  it('dials the relay number with its PIN', async () => {
+  test('dials the relay number with its PIN', async () => {
     await renderTrip({ status: 'arrived', passengerDialString: '+61370101234,,12345678#' });
 
     await pressButtons('Call passenger');
@@ -91,13 +91,21 @@ describe('an airport pick-up', () => {
     expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+61370101234,,12345678%23');
   });
 
-  it('has no Call passenger button without a relay', async () => {
+  test('dials dispatch', async () => {
+    await renderTrip({ status: 'arrived' });
+
+    await pressButtons('Contact dispatch');
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+61370101234');
+  });
+
+  test('has no Call passenger button without a relay', async () => {
     await renderTrip({ status: 'arrived', passengerDialString: null });
 
     expect(screen.queryByRole('button', { name: 'Call passenger' })).toBeNull();
   });
 
-  it('shows the passenger’s name as a sign', async () => {
+  test('shows the passenger’s name as a sign', async () => {
     await renderTrip({ status: 'arrived' });
 
     await pressButtons('Name sign');
@@ -105,13 +113,13 @@ describe('an airport pick-up', () => {
     expect(screen.getByRole('heading', { name: 'Passenger' })).toBeOnTheScreen();
   });
 
-  it('says when a no-show can be reported', async () => {
+  test('says when a no-show can be reported', async () => {
     await renderTrip({ status: 'arrived', noShowAvailableAt: '2027-03-02T13:22:00+11:00' });
 
     expect(screen.getByText('You can report a no-show from 1:22 pm.')).toBeOnTheScreen();
   });
 
-  it('shows the fee after a no-show', async () => {
+  test('shows the fee after a no-show', async () => {
     await renderTrip({ status: 'arrived', noShowAvailableAt: '2027-03-02T12:59:00+11:00' });
 
     await pressButtons('Report a no-show', 'Report no-show');
@@ -119,7 +127,7 @@ describe('an airport pick-up', () => {
     expect(screen.getByLabelText('No-show reported, A$25.00')).toBeOnTheScreen();
   });
 
-  it('explains a no-show that could not be sent', async () => {
+  test('explains a no-show that could not be sent', async () => {
     const noShowAvailableAt = '2027-03-02T12:59:00+11:00';
     const { api } = await renderTrip({ status: 'arrived', noShowAvailableAt });
     act(() => api.setIsReachable(false));
@@ -133,7 +141,7 @@ describe('an airport pick-up', () => {
 describe('recording', () => {
   const driver = { recordingEnabled: true };
 
-  it('shows its indicator once the passenger is on board', async () => {
+  test('shows its indicator once the passenger is on board', async () => {
     await renderTrip({ status: 'arrived' }, driver);
 
     await pressButtons('Passenger on board');
@@ -141,7 +149,7 @@ describe('recording', () => {
     expect(screen.getByText('Recording')).toBeOnTheScreen();
   });
 
-  it('can be skipped from the reminder', async () => {
+  test('can be skipped from the reminder', async () => {
     const { adapters } = await renderTrip({ status: 'arrived' }, driver);
 
     await pressButtons('Don’t record this trip', 'Passenger on board');
@@ -149,7 +157,7 @@ describe('recording', () => {
     expect(adapters.audioRecorder.isRecording()).toBe(false);
   });
 
-  it('can be stopped during the trip', async () => {
+  test('can be stopped during the trip', async () => {
     const { adapters } = await renderTrip({ status: 'on_board' }, driver);
 
     await pressButtons('Show trip details', 'Stop recording');
@@ -157,7 +165,7 @@ describe('recording', () => {
     expect(adapters.audioRecorder.isRecording()).toBe(false);
   });
 
-  it('continues on another screen', async () => {
+  test('continues on another screen', async () => {
     const { adapters } = await renderTrip({ status: 'on_board' }, driver);
 
     await pressButtons('Back to Home');
@@ -167,7 +175,7 @@ describe('recording', () => {
 });
 
 describe('an order that changes during the trip', () => {
-  it.each([
+  test.each([
     [
       'This trip is on hold',
       'held',
@@ -193,7 +201,7 @@ describe('an order that changes during the trip', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
-  it('speaks a cancellation aloud', async () => {
+  test('speaks a cancellation aloud', async () => {
     const { api, adapters } = await renderTrip();
     const order = { ...api.state.orders[0], status: 'cancelled' };
 
@@ -202,7 +210,7 @@ describe('an order that changes during the trip', () => {
     expect(adapters.speech.spokenTexts.at(-1)).toBe('This trip was cancelled');
   });
 
-  it('says that dispatch settles a trip that was driven offline', async () => {
+  test('says that dispatch settles a trip that was driven offline', async () => {
     const { api } = await renderTrip();
     act(() => api.setIsReachable(false));
     await pressButtons(...STAGE_BUTTONS);

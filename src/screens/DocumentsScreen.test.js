@@ -8,6 +8,7 @@ import {
   navigateTo,
   pressButton,
   renderApp,
+  waitForIdle,
 } from '../../testSupport';
 
 const UPLOAD_ROUTE = 'PUT /me/documents/{kind}';
@@ -92,7 +93,7 @@ describe('during an upload', () => {
     const { response } = await leaveDuringUpload();
 
     response.reject(new FakeApiError(503, 'service_unavailable'));
-    await advanceTime(50);
+    await waitForIdle();
 
     expect(screen.getByText(/^Driver licence wasn’t sent/)).toBeOnTheScreen();
   });
@@ -107,7 +108,7 @@ describe('during an upload', () => {
     const { adapters, response } = await leaveDuringUpload();
 
     response.resolve();
-    await advanceTime(50);
+    await waitForIdle();
 
     expect(adapters.camera.deletedPhotoCount).toBe(1);
   });
@@ -118,9 +119,7 @@ test.each([
   [422, 'invalid_image', /JPEG, PNG or HEIC/],
 ])('explains a %d %s and keeps the photo', async (status, code, expectedMessage) => {
   const { api } = await openLicencePhoto();
-  api.setHandler(UPLOAD_ROUTE, () => {
-    throw new FakeApiError(status, code);
-  });
+  api.setError(UPLOAD_ROUTE, status, code);
   await pressButton('Take photo');
 
   await pressButton('Send for review');

@@ -5,7 +5,6 @@ import {
   buildEarnings,
   buildLedgerEntry,
   buildOrder,
-  FakeApiError,
   getCurrentRoute,
   navigateTo,
   pressButton,
@@ -112,9 +111,7 @@ test('a bar of the week requests its day', async () => {
 
 test('keeps the balance on screen when another period fails to load', async () => {
   const api = await openEarnings({ withdrawableCents: 64_210 });
-  api.setHandler('GET /earnings', () => {
-    throw new FakeApiError(503, 'service_unavailable');
-  });
+  api.setError('GET /earnings', 503, 'service_unavailable');
 
   await pressRole('tab', 'Month');
   await advanceTime(1100);

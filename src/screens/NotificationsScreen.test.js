@@ -3,14 +3,13 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   buildReservation,
+  CACHE_WRITE_DELAY_MS,
   getCurrentRoute,
   pressButton,
   renderWithOrders,
   restartApp,
   sendFlightDelay,
 } from '../../testSupport';
-
-const CACHE_WRITE_DELAY_MS = 1000;
 
 async function renderAfterDelay() {
   const environment = await renderWithOrders([buildReservation()]);

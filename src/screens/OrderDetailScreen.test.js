@@ -6,13 +6,13 @@ import {
   buildOpenReservation,
   buildOrder,
   buildReservation,
-  FakeApiError,
   getCurrentRoute,
   navigateTo,
   pressButton,
   renderWithOrders,
   sendFlightDelay,
   sendOrderChange,
+  waitForever,
 } from '../../testSupport';
 
 const showOrder = () => navigateTo('OrderDetail', { orderId: 'order-1' });
@@ -91,7 +91,7 @@ describe('cached data', () => {
   test("shows the open list's copy before the order's response", async () => {
     const { api } = await renderWithOrders([buildOpenReservation()]);
     await navigateTo('Reservations');
-    api.setHandler('GET /orders/{orderId}', () => new Promise(() => {}));
+    api.setHandler('GET /orders/{orderId}', waitForever);
 
     await showOrder();
 
@@ -156,9 +156,7 @@ describe('actions', () => {
     const { api } = await openOrder(
       buildReservation({ scheduledPickupAt: '2027-03-02T15:00:00+11:00' }),
     );
-    api.setHandler('POST /orders/{orderId}/stage', () => {
-      throw new FakeApiError(409, 'licence_expired');
-    });
+    api.setError('POST /orders/{orderId}/stage', 409, 'licence_expired');
 
     await pressButton('Start trip');
 

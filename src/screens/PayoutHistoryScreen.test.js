@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, buildPayout, navigateTo, pressButton, renderApp } from '../../testSupport';
+import { buildPayout, navigateTo, pressButton, renderApp, waitForIdle } from '../../testSupport';
 
 async function openHistory(payouts) {
   const { api } = await renderApp({ arrange: ({ api }) => Object.assign(api.state, { payouts }) });
@@ -20,7 +20,7 @@ test('updates a status when its event arrives', async () => {
   payout.status = 'processing';
 
   act(() => api.sendDriverEvent('payout_update', { ...payout, payoutId: payout.id }));
-  await advanceTime(50);
+  await waitForIdle();
 
   expect(screen.getByText('On its way')).toBeOnTheScreen();
 });
@@ -30,7 +30,7 @@ test('announces a failure that the driver is not looking at', async () => {
   const payout = buildPayout({ status: 'failed' });
 
   act(() => api.sendDriverEvent('payout_update', { ...payout, payoutId: payout.id }));
-  await advanceTime(50);
+  await waitForIdle();
 
   expect(screen.getByText(/^A withdrawal failed\. A\$300\.00 is back/)).toBeOnTheScreen();
 });

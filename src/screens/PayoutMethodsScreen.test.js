@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import {
   buildPayoutMethod,
-  FakeApiError,
   getCurrentRoute,
   navigateTo,
   pressButton,
@@ -70,9 +69,7 @@ test("adds a card through the gateway's form", async () => {
 
 test('says that no card was added when the form is closed early', async () => {
   const { api } = await openMethods();
-  api.setHandler('POST /card-setups/{setupId}/complete', () => {
-    throw new FakeApiError(409, 'card_setup_incomplete');
-  });
+  api.setError('POST /card-setups/{setupId}/complete', 409, 'card_setup_incomplete');
 
   await continueToCardForm(api);
 

@@ -5,6 +5,7 @@ import {
   advanceTime,
   buildReservation,
   getCurrentRoute,
+  MAX_RECONNECT_DELAY_MS,
   navigateTo,
   pressButton,
   renderWithOrders,
@@ -13,7 +14,6 @@ import {
   sendOrderChange,
 } from '../../testSupport';
 
-const MAX_RECONNECT_DELAY_MS = 30_000;
 const CANCEL_LABEL = /^Cancel MEL T2 → Southbank/;
 
 async function openSchedule(orders, options) {

@@ -2,11 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
-  FakeApiError,
   getCurrentRoute,
   pressButton,
   renderApp,
   typeText,
+  waitForever,
 } from '../../testSupport';
 
 async function renderFilledForm({ password } = {}) {
@@ -88,7 +88,7 @@ test.each([
 
 test('says to check the connection after 15 s without a response', async () => {
   const api = await renderFilledForm();
-  api.setHandler('POST /auth/login', () => new Promise(() => {}));
+  api.setHandler('POST /auth/login', waitForever);
   await pressButton('Sign in');
 
   await advanceTime(15_000);
@@ -98,9 +98,7 @@ test('says to check the connection after 15 s without a response', async () => {
 
 test('keeps the typed values after a server error', async () => {
   const api = await renderFilledForm();
-  api.setHandler('POST /auth/login', () => {
-    throw new FakeApiError(503, 'service_unavailable');
-  });
+  api.setError('POST /auth/login', 503, 'service_unavailable');
 
   await pressButton('Sign in');
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, navigateTo, pressButton, pressRole, renderApp } from '../../testSupport';
+import { navigateTo, pressButton, pressRole, renderApp, waitForIdle } from '../../testSupport';
 
 async function openStatements() {
   const environment = await renderApp();
@@ -50,7 +50,7 @@ test('deletes shared statements when the session ends', async () => {
   await pressButton('Share PDF');
 
   act(() => api.endSession('session_replaced'));
-  await advanceTime(50);
+  await waitForIdle();
 
   expect(adapters.fileSharing.sharedFiles).toEqual([]);
 });

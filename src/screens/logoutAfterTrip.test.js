@@ -26,14 +26,14 @@ describe('acceptance 11: logging out while online, after a recorded trip', () =>
     return environment;
   }
 
-  it('shows Sign-in with no recording indicator', async () => {
+  test('shows Sign-in with no recording indicator', async () => {
     await logOutAfterTrip();
 
     expect(getCurrentRoute().name).toBe('SignIn');
     expect(screen.queryByText(/Recording/)).toBeNull();
   });
 
-  it('leaves no location updates', async () => {
+  test('leaves no location updates', async () => {
     const { adapters } = await logOutAfterTrip();
 
     expect(adapters.location.getTrackingState()).toEqual({
@@ -42,20 +42,20 @@ describe('acceptance 11: logging out while online, after a recorded trip', () =>
     });
   });
 
-  it('leaves the recorder stopped', async () => {
+  test('leaves the recorder stopped', async () => {
     const { adapters } = await logOutAfterTrip();
 
     expect(adapters.audioRecorder.isRecording()).toBe(false);
   });
 
-  it('leaves the audio on the server and none on the phone', async () => {
+  test('leaves the audio on the server and none on the phone', async () => {
     const { api, adapters } = await logOutAfterTrip();
 
     expect(api.state.recordingIds).toHaveLength(1);
     expect(adapters.audioRecorder.listFiles()).toEqual([]);
   });
 
-  it('closes the socket', async () => {
+  test('closes the socket', async () => {
     const { api } = await logOutAfterTrip();
 
     expect(api.isSocketConnected()).toBe(false);
@@ -63,7 +63,7 @@ describe('acceptance 11: logging out while online, after a recorded trip', () =>
 });
 
 describe('logging out after a trip that is still unsent', () => {
-  it('asks before discarding it', async () => {
+  test('asks before discarding it', async () => {
     await completeRecordedTrip({ isReachable: false });
 
     await pressButtons('Log out');
@@ -71,7 +71,7 @@ describe('logging out after a trip that is still unsent', () => {
     expect(screen.getByText('Some trip updates haven’t been sent')).toBeOnTheScreen();
   });
 
-  it('leaves nothing about the order in storage once confirmed', async () => {
+  test('leaves nothing about the order in storage once confirmed', async () => {
     await completeRecordedTrip({ isReachable: false });
 
     await pressButtons('Log out', 'Discard and log out');

@@ -1,18 +1,20 @@
-import { advanceTime, createDeferred, FakeApiError, startTestServices } from '../../testSupport';
+import {
+  advanceTime,
+  createDeferred,
+  FakeApiError,
+  startTestServices,
+  waitForever,
+} from '../../testSupport';
 import { apiClient } from './apiClient';
 import { signIn } from './authentication';
 import { fetchDriver } from './driverApi';
 import { getServerTimeMs } from './serverClock';
 import { endSession, isSignedIn, sessionStore } from './session';
 
-const failWith = (status, code, fields) => () => {
-  throw new FakeApiError(status, code, fields);
-};
-
 describe('errors', () => {
   test('carry the code, status and fields of the response body', async () => {
     const { api } = await startTestServices();
-    api.setHandler('GET /me', failWith(429, 'rate_limited', { retryAfterSec: 42 }));
+    api.setError('GET /me', 429, 'rate_limited', { retryAfterSec: 42 });
 
     await expect(fetchDriver()).rejects.toMatchObject({
       code: 'rate_limited',
@@ -27,7 +29,7 @@ describe('errors', () => {
     [404, 'unknown_error'],
   ])('map a %i with no code to %s', async (status, expectedCode) => {
     const { api } = await startTestServices();
-    api.setHandler('GET /me', failWith(status, undefined));
+    api.setError('GET /me', status, undefined);
 
     await expect(fetchDriver()).rejects.toMatchObject({ code: expectedCode });
   });
@@ -41,7 +43,7 @@ describe('errors', () => {
 
   test('are timeout after 15 seconds with no response', async () => {
     const { api } = await startTestServices();
-    api.setHandler('GET /me', () => new Promise(() => {}));
+    api.setHandler('GET /me', waitForever);
 
     const result = fetchDriver().catch((error) => error.code);
     await advanceTime(15_000);
@@ -79,7 +81,7 @@ describe('an expired access token', () => {
   test('keeps the session when the refresh fails transiently', async () => {
     const { api } = await startTestServices();
     api.expireAccessToken();
-    api.setHandler('POST /auth/refresh', failWith(503, 'service_unavailable'));
+    api.setError('POST /auth/refresh', 503, 'service_unavailable');
 
     await fetchDriver().catch(() => {});
 
@@ -89,7 +91,7 @@ describe('an expired access token', () => {
   test('ends the session when the refresh token has expired too', async () => {
     const { api } = await startTestServices();
     api.expireAccessToken();
-    api.setHandler('POST /auth/refresh', failWith(401, 'invalid_token'));
+    api.setError('POST /auth/refresh', 401, 'invalid_token');
 
     await fetchDriver().catch(() => {});
 

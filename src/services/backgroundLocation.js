@@ -9,13 +9,14 @@ import { ensureDriverState } from './onlineStatus';
 import { canReadLocation, permissionsStore } from './permissions';
 import { recordFix } from './position';
 import { isSignedIn, restoreSession, sessionStore } from './session';
+import { createTaskQueue } from './taskQueue';
 
 // Spoken guidance needs a fix every second; dispatch does not.
 const FIX_INTERVALS_MS = { trip: 1000, online: 5000 };
 
+const enqueueTransition = createTaskQueue();
 // `unknown` after launch, because the system keeps the task running from one process to the next.
 let currentMode = 'unknown';
-let lastTransition = Promise.resolve();
 
 /** `trip`, `online` or `stopped`; `unknown` until the session and the driver state have loaded. */
 function getRequiredMode() {
@@ -47,8 +48,7 @@ async function applyRequiredMode() {
 
 /** Transitions run one at a time, so that a stop cannot overtake the start before it. */
 function synchronizeUpdates() {
-  lastTransition = lastTransition.then(applyRequiredMode).catch(reportError);
-  return lastTransition;
+  return enqueueTransition(applyRequiredMode);
 }
 
 /** The location task. It can be the only code that runs in a headless launch. */

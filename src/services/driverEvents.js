@@ -3,6 +3,7 @@ import { createStoredValue } from './deviceStorage';
 import { reportError, subscribeIsolated } from './errorReporting';
 import { acknowledgeEvents, fetchEvents } from './eventsApi';
 import { isSignedIn, onSessionEnd, restoreSession } from './session';
+import { createTaskQueue } from './taskQueue';
 
 export const ORDER_EVENT_NAMES = ['flight_update', 'order_hold', 'order_update'];
 export const DRIVER_EVENT_NAMES = ['offer', 'offer_expired', 'payout_update', ...ORDER_EVENT_NAMES];
@@ -12,7 +13,7 @@ const MAX_HANDLED_ID_COUNT = 500;
 
 const storedHandledIds = createStoredValue({ key: 'driverEvents', version: 1, defaultValue: [] });
 const eventEmitter = createEmitter();
-let lastBatch = Promise.resolve();
+const enqueueBatch = createTaskQueue();
 
 /**
  * Calls `handler({ name, payload })` once for each driver event, whichever transport carried it.
@@ -37,8 +38,7 @@ async function handleNewEvents(events) {
 export async function receiveDriverEvents(events) {
   if (events.length === 0) return;
   // Batches run one at a time, because the socket and HTTP can deliver one event concurrently.
-  lastBatch = lastBatch.then(() => handleNewEvents(events)).catch(reportError);
-  await lastBatch;
+  await enqueueBatch(() => handleNewEvents(events));
   await acknowledgeEvents(events.map((event) => event.payload.eventId)).catch(reportError);
 }
 
@@ -51,5 +51,5 @@ export async function pollDriverEvents() {
 }
 
 export function startDriverEvents() {
-  return onSessionEnd(() => lastBatch.then(storedHandledIds.remove));
+  return onSessionEnd(() => enqueueBatch(storedHandledIds.remove));
 }

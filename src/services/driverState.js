@@ -1,6 +1,6 @@
 import { combineSubscriptions } from '../utils/createEmitter';
 import { onDriverEvent, ORDER_EVENT_NAMES } from './driverEvents';
-import { queryClient } from './queryClient';
+import { onQueryUpdate, queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { connectionStore } from './socket';
 
@@ -18,9 +18,7 @@ export function hasDriverState() {
 
 /** Calls `listener` after each change of the cached driver state. Returns an unsubscribe function. */
 export function onDriverStateChange(listener) {
-  return queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if (type === 'updated' && query.queryKey[0] === queryKeys.driverState[0]) listener();
-  });
+  return onQueryUpdate(queryKeys.driverState, listener);
 }
 
 export function updateDriverState(changes) {
@@ -63,10 +61,9 @@ function applyDriverEvent({ name, payload }) {
 
 /** Keeps the cache current: applies driver events, and refetches after any gap in delivery. */
 export function startCacheSync({ appState }) {
-  const refetchIf = (condition) => condition && queryClient.invalidateQueries();
   return combineSubscriptions([
     onDriverEvent(applyDriverEvent),
-    connectionStore.subscribe((connectionState) => refetchIf(connectionState === 'connected')),
-    appState.subscribe(refetchIf),
+    connectionStore.subscribe((state) => state === 'connected' && queryClient.invalidateQueries()),
+    appState.subscribe((isForeground) => isForeground && queryClient.invalidateQueries()),
   ]);
 }

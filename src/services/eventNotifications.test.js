@@ -5,6 +5,8 @@ import {
   buildFlight,
   buildOffer,
   buildReservation,
+  CACHE_WRITE_DELAY_MS,
+  MAX_RECONNECT_DELAY_MS,
   renderWithOrders,
   restartServices,
   sendFlightDelay,
@@ -12,9 +14,6 @@ import {
   startTestServices,
 } from '../../testSupport';
 import { endSession } from './session';
-
-const CACHE_WRITE_DELAY_MS = 1000;
-const MAX_RECONNECT_DELAY_MS = 30_000;
 
 async function startWithReservation({ online = false } = {}) {
   const environment = await startTestServices({

@@ -44,7 +44,7 @@ function buildWrongTurnFixes(count) {
 }
 
 describe('the first route', () => {
-  it('is requested from the first fix, in its heading', async () => {
+  test('is requested from the first fix, in its heading', async () => {
     const fetchRoute = jest.fn().mockResolvedValue(buildRightTurnRoute());
     const fix = buildFix({ heading: 12 });
 
@@ -53,7 +53,7 @@ describe('the first route', () => {
     expect(fetchRoute.mock.calls).toEqual([[{ lat: fix.lat, lng: fix.lng, heading: 12 }]]);
   });
 
-  it('is requested without a heading when the vehicle is stationary', async () => {
+  test('is requested without a heading when the vehicle is stationary', async () => {
     const fetchRoute = jest.fn().mockResolvedValue(buildRightTurnRoute());
 
     await startSession({ fetchRoute }).drive([buildFix({ speedMps: 0 })]);
@@ -61,7 +61,7 @@ describe('the first route', () => {
     expect(fetchRoute.mock.lastCall[0].heading).toBeUndefined();
   });
 
-  it('is reported as unavailable when the request fails', async () => {
+  test('is reported as unavailable when the request fails', async () => {
     const session = startSession({
       fetchRoute: jest.fn().mockRejectedValue({ code: 'unroutable' }),
     });
@@ -71,7 +71,7 @@ describe('the first route', () => {
     expect(session.getSnapshot()).toMatchObject({ status: 'unavailable', errorCode: 'unroutable' });
   });
 
-  it('is requested again with exponential backoff', async () => {
+  test('is requested again with exponential backoff', async () => {
     const fetchRoute = jest.fn().mockRejectedValue(NETWORK_ERROR);
 
     await startSession({ fetchRoute }).drive(buildNorthboundFixes(0, 600));
@@ -79,7 +79,7 @@ describe('the first route', () => {
     expect(fetchRoute).toHaveBeenCalledTimes([0, 5, 15, 35].length);
   });
 
-  it('is discarded when it arrives after stop', async () => {
+  test('is discarded when it arrives after stop', async () => {
     const session = startSession({
       fetchRoute: jest.fn().mockResolvedValue(buildRightTurnRoute()),
     });
@@ -98,7 +98,7 @@ describe('without a network', () => {
     return startSession({ cachedRoute: buildRightTurnRoute(), fetchRoute });
   }
 
-  it('guides along the cached route', async () => {
+  test('guides along the cached route', async () => {
     const session = startOfflineSession();
 
     await session.drive(buildNorthboundFixes(0, 700));
@@ -106,7 +106,7 @@ describe('without a network', () => {
     expect(session.onPrompt.mock.lastCall[0].text).toBe('Road 1 in 400 metres');
   });
 
-  it('keeps the cached route after a wrong turn', async () => {
+  test('keeps the cached route after a wrong turn', async () => {
     const session = startOfflineSession();
 
     await session.drive([...buildNorthboundFixes(0, 500), ...buildWrongTurnFixes(10)]);
@@ -116,7 +116,7 @@ describe('without a network', () => {
 });
 
 describe('the arrival', () => {
-  it('is announced when the vehicle stops just short of the destination', async () => {
+  test('is announced when the vehicle stops just short of the destination', async () => {
     const route = buildRoute([{}, { north: 500 }, { north: 500, east: 5 }]);
     const session = startSession({ fetchRoute: jest.fn().mockResolvedValue(route) });
     const restingFix = buildFix({ north: 490, speedMps: 0, seconds: 50 });
@@ -128,7 +128,7 @@ describe('the arrival', () => {
 });
 
 describe('a wrong turn', () => {
-  it('is rerouted once', async () => {
+  test('is rerouted once', async () => {
     const detour = buildRoute([{ north: 500 }, { north: 500, east: -900 }]);
     const fetchRoute = jest
       .fn()
@@ -163,7 +163,7 @@ describe('the faster-route check', () => {
     return session;
   }
 
-  it('switches when traffic makes the current route two minutes slower', async () => {
+  test('switches when traffic makes the current route two minutes slower', async () => {
     const currentSeconds = bypass.durationSeconds + 121;
 
     const session = await driveTwoMinutes({ best: bypass, currentSeconds });
@@ -172,7 +172,7 @@ describe('the faster-route check', () => {
     expect(session.onFasterRoute).toHaveBeenCalledWith(expect.closeTo(121));
   });
 
-  it('stays on the current roads for a smaller saving', async () => {
+  test('stays on the current roads for a smaller saving', async () => {
     const currentSeconds = bypass.durationSeconds + 119;
 
     const session = await driveTwoMinutes({ best: bypass, currentSeconds });
@@ -180,7 +180,7 @@ describe('the faster-route check', () => {
     expect(session.getSnapshot().route.geometry).toBe(freewayRemainder.geometry);
   });
 
-  it('updates the congestion of the same roads', async () => {
+  test('updates the congestion of the same roads', async () => {
     const congestion = [{ startMeters: 1000, endMeters: 2000, level: 'slow' }];
 
     const session = await driveTwoMinutes({ best: { ...freewayRemainder, congestion } });
@@ -188,7 +188,7 @@ describe('the faster-route check', () => {
     expect(session.getSnapshot().route.congestion).toEqual(congestion);
   });
 
-  it('announces nothing when the roads are the same', async () => {
+  test('announces nothing when the roads are the same', async () => {
     const session = await driveTwoMinutes({ best: freewayRemainder });
 
     expect(session.onPrompt).toHaveBeenCalledTimes(1);

@@ -168,7 +168,7 @@ describe('after logout', () => {
       await logOut();
       await setIsForeground(adapters, false);
       await restartServices(adapters);
-      await adapters.location.startBackgroundUpdates();
+      await adapters.location.startBackgroundUpdates({ intervalMs: 5000 });
       await adapters.location.runBackgroundTask();
       return { api, adapters };
     }

@@ -6,6 +6,7 @@ import { getAdapters } from './adapterRegistry';
 import { createStoredValue } from './deviceStorage';
 import { reportError, subscribeIsolated } from './errorReporting';
 import { isSignedIn, onSessionEnd, sessionStore } from './session';
+import { createTaskQueue } from './taskQueue';
 
 // Android keeps a channel's settings under its id, so an id must never be reused for another job.
 const CHANNEL_IDS = ['offers', 'changes', 'reminders'];
@@ -17,8 +18,8 @@ const storedLastTapId = createStoredValue({ key: 'lastTapId', version: 1, defaul
 const receiveEmitter = createEmitter();
 
 // Starts with the creation of the channels, which Android needs before any notification.
-let lastSubmission = Promise.resolve();
-let lastTapCheck = Promise.resolve();
+const enqueueSubmission = createTaskQueue();
+const enqueueTapCheck = createTaskQueue();
 let tapListener = null;
 /** `{ orderId, deliveredAtMs }`. `deliveredAtMs` is absent until a listener has received it. */
 let lastTap = null;
@@ -31,15 +32,12 @@ function deliverPendingTap() {
 
 /** A launch tap is reported twice, and by Android again when the app reopens from Recents. */
 function handleTap({ tapId, orderId }) {
-  lastTapCheck = lastTapCheck
-    .then(async () => {
-      if (tapId === (await storedLastTapId.read())) return;
-      lastTap = { orderId };
-      deliverPendingTap();
-      await storedLastTapId.write(tapId);
-    })
-    .catch(reportError);
-  return lastTapCheck;
+  return enqueueTapCheck(async () => {
+    if (tapId === (await storedLastTapId.read())) return;
+    lastTap = { orderId };
+    deliverPendingTap();
+    await storedLastTapId.write(tapId);
+  });
 }
 
 function handlePushEvent(type, data) {
@@ -49,15 +47,14 @@ function handlePushEvent(type, data) {
 function handleSessionEnd() {
   const isRecentTap = Date.now() - lastTap?.deliveredAtMs < TAP_REDELIVERY_WINDOW_MS;
   if (isRecentTap && sessionStore.getState().endReason) lastTap = { orderId: lastTap.orderId };
-  return lastSubmission.then(getAdapters().push.cancelAll);
+  return enqueueSubmission(getAdapters().push.cancelAll);
 }
 
 /** Submissions run one at a time, so that the teardown can wait for one that is in progress. */
 function submitNotification({ orderId, ...content }, submit) {
-  lastSubmission = lastSubmission
-    .then(() => isSignedIn() && submit({ ...content, data: { orderId, tapId: randomUUID() } }))
-    .catch(reportError);
-  return lastSubmission;
+  return enqueueSubmission(
+    () => isSignedIn() && submit({ ...content, data: { orderId, tapId: randomUUID() } }),
+  );
 }
 
 /** A notification is `{ id, channelId, title, body, orderId, timeoutMs? }`. */
@@ -66,11 +63,11 @@ export const PushService = {
   register() {
     const { push } = getAdapters();
     lastTap = null;
-    lastSubmission = push
-      .createChannels(
-        CHANNEL_IDS.map((id) => ({ id, name: i18n.t(`notifications.channels.${id}`) })),
-      )
-      .catch(reportError);
+    const channels = CHANNEL_IDS.map((id) => ({
+      id,
+      name: i18n.t(`notifications.channels.${id}`),
+    }));
+    enqueueSubmission(() => push.createChannels(channels));
     push
       .getLaunchData()
       .then((data) => data && handleTap(data))

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { matchQuery, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -30,6 +30,13 @@ export const queryClient = new QueryClient({
 });
 
 let stopPersistence = null;
+
+/** Calls `listener` after each change of that query. Returns an unsubscribe function. */
+export function onQueryUpdate(queryKey, listener) {
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'updated' && matchQuery({ queryKey }, query)) listener();
+  });
+}
 
 // The library's default omits a query whose refetch failed, which is every query while offline.
 function shouldDehydrateQuery({ state, meta }) {

@@ -9,11 +9,12 @@ import { createStoredValue } from './deviceStorage';
 import { reportError } from './errorReporting';
 import { permissionsStore } from './permissions';
 import { createPersistedStore } from './persistedStore';
-import { queryClient } from './queryClient';
+import { onQueryUpdate, queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { deleteSegmentFile, recordingUploadQueue } from './recordingUploads';
 import { getServerTimeMs } from './serverClock';
 import { isSignedIn, onSessionEnd } from './session';
+import { createTaskQueue } from './taskQueue';
 
 // A segment that is open when the app is killed is unplayable, so short segments bound the loss.
 const SEGMENT_SECONDS = 120;
@@ -31,15 +32,10 @@ export const skippedOrderIdStore = createPersistedStore({
 
 const storedOpenSegment = createStoredValue({ key: 'openSegment', version: 1, defaultValue: null });
 
+// Recorder calls must not overlap.
+const enqueueTask = createTaskQueue();
 let openSegment = null;
 let healthCheckTimer = null;
-let lastTask = Promise.resolve();
-
-/** Recorder calls must not overlap, so each task waits for the previous one. */
-function enqueueTask(task) {
-  lastTask = lastTask.then(task).catch(reportError);
-  return lastTask;
-}
 
 export function isRecordingAvailable(driver, permissions) {
   return Boolean(driver?.recordingEnabled) && permissions?.microphone === 'granted';
@@ -134,9 +130,7 @@ export function startRecording(adapters) {
     activeOrderStore.subscribe(synchronizeRecorder),
     skippedOrderIdStore.subscribe(synchronizeRecorder),
     permissionsStore.subscribe(synchronizeRecorder),
-    queryClient.getQueryCache().subscribe(({ type, query }) => {
-      if (type === 'updated' && query.queryKey[0] === queryKeys.driver[0]) synchronizeRecorder();
-    }),
+    onQueryUpdate(queryKeys.driver, synchronizeRecorder),
     onBeforeLogout(flushRecordings),
     onSessionEnd(() => Promise.all([skippedOrderIdStore.clear(), synchronizeRecorder()])),
     () => clearTimeout(healthCheckTimer),

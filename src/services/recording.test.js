@@ -1,4 +1,4 @@
-import { advanceTime, FakeApiError, restartServices } from '../../testSupport';
+import { advanceTime, restartServices } from '../../testSupport';
 import { advanceStage, arrangeTrip, startTripServices } from '../../testSupport/tripFixtures';
 import { flushPendingUploads, logOut } from './authentication';
 import { recordingStatusStore, skippedOrderIdStore } from './recording';
@@ -17,7 +17,7 @@ function startTrip({ status = 'on_board', recordingEnabled = true, microphone = 
 }
 
 describe('the recorder', () => {
-  it('starts when the passenger boards', async () => {
+  test('starts when the passenger boards', async () => {
     const { adapters } = await startTrip({ status: 'arrived' });
 
     await advanceStage();
@@ -25,7 +25,7 @@ describe('the recorder', () => {
     expect(adapters.audioRecorder.isRecording()).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['before boarding', { status: 'arrived' }],
     ['with the setting off', { recordingEnabled: false }],
     ['without microphone access', { microphone: 'denied' }],
@@ -35,7 +35,7 @@ describe('the recorder', () => {
     expect(adapters.audioRecorder.listFiles()).toEqual([]);
   });
 
-  it('stops when the trip is completed', async () => {
+  test('stops when the trip is completed', async () => {
     const { adapters } = await startTrip();
 
     await advanceStage();
@@ -43,7 +43,7 @@ describe('the recorder', () => {
     expect(adapters.audioRecorder.isRecording()).toBe(false);
   });
 
-  it('stays stopped after a restart when the driver stopped it', async () => {
+  test('stays stopped after a restart when the driver stopped it', async () => {
     const { adapters } = await startTrip();
     await skippedOrderIdStore.save('order-1');
     await advanceTime(2000);
@@ -53,7 +53,7 @@ describe('the recorder', () => {
     expect(adapters.audioRecorder.isRecording()).toBe(false);
   });
 
-  it('is reported as interrupted during a phone call', async () => {
+  test('is reported as interrupted during a phone call', async () => {
     const { adapters } = await startTrip();
 
     startPhoneCall(adapters);
@@ -62,7 +62,7 @@ describe('the recorder', () => {
     expect(recordingStatusStore.getState()).toBe('interrupted');
   });
 
-  it('resumes after a phone call', async () => {
+  test('resumes after a phone call', async () => {
     const { adapters } = await startTrip();
     startPhoneCall(adapters);
     await advanceTime(20_000);
@@ -73,7 +73,7 @@ describe('the recorder', () => {
     expect(recordingStatusStore.getState()).toBe('recording');
   });
 
-  it('stops when another device replaces the session', async () => {
+  test('stops when another device replaces the session', async () => {
     const { api, adapters } = await startTrip();
 
     api.endSession('session_replaced');
@@ -84,7 +84,7 @@ describe('the recorder', () => {
 });
 
 describe('segments', () => {
-  it('are uploaded every two minutes during the trip', async () => {
+  test('are uploaded every two minutes during the trip', async () => {
     const { api } = await startTrip();
 
     await advanceTime(2 * SEGMENT_MS + 1000);
@@ -92,7 +92,7 @@ describe('segments', () => {
     expect(api.state.recordingIds).toHaveLength(2);
   });
 
-  it('are deleted from the phone once uploaded', async () => {
+  test('are deleted from the phone once uploaded', async () => {
     const { adapters } = await startTrip();
     await advanceTime(30_000);
 
@@ -101,7 +101,7 @@ describe('segments', () => {
     expect(adapters.audioRecorder.listFiles()).toEqual([]);
   });
 
-  it('are uploaded after an offline restart', async () => {
+  test('are uploaded after an offline restart', async () => {
     const { api, adapters } = await startTrip();
     api.setIsReachable(false);
     await advanceTime(30_000);
@@ -114,11 +114,9 @@ describe('segments', () => {
     expect(api.state.recordingIds).toHaveLength(1);
   });
 
-  it('keep their id when an upload is repeated', async () => {
+  test('keep their id when an upload is repeated', async () => {
     const { api } = await startTrip();
-    api.setHandler(UPLOAD_ROUTE, () =>
-      Promise.reject(new FakeApiError(503, 'service_unavailable')),
-    );
+    api.setError(UPLOAD_ROUTE, 503, 'service_unavailable');
 
     await advanceTime(SEGMENT_MS + 1500);
 
@@ -126,7 +124,7 @@ describe('segments', () => {
     expect(second.params).toEqual(first.params);
   });
 
-  it('are deleted when the app was killed before closing them', async () => {
+  test('are deleted when the app was killed before closing them', async () => {
     const { adapters } = await startTrip();
     await advanceTime(30_000);
     const [abandonedPath] = adapters.audioRecorder.listFiles();
@@ -136,7 +134,7 @@ describe('segments', () => {
     expect(adapters.audioRecorder.listFiles()).not.toContain(abandonedPath);
   });
 
-  it('include the open one in the flush that precedes a logout', async () => {
+  test('include the open one in the flush that precedes a logout', async () => {
     const { api } = await startTrip();
     await advanceTime(30_000);
 
@@ -145,7 +143,7 @@ describe('segments', () => {
     expect(api.state.recordingIds).toHaveLength(1);
   });
 
-  it('are all deleted by a logout that discards them', async () => {
+  test('are all deleted by a logout that discards them', async () => {
     const { api, adapters } = await startTrip();
     api.setIsReachable(false);
     await advanceTime(SEGMENT_MS + 30_000);

@@ -2,10 +2,10 @@ import { combineSubscriptions } from '../utils/createEmitter';
 import { describeEarlyReminder, describeReminder } from '../utils/notificationText';
 import { getAdapters } from './adapterRegistry';
 import { onDriverEvent, ORDER_EVENT_NAMES } from './driverEvents';
-import { reportError } from './errorReporting';
 import { PushService } from './pushService';
 import { getScheduledOrders, onScheduleChange } from './schedule';
 import { getServerTimeMs } from './serverClock';
+import { createTaskQueue } from './taskQueue';
 
 const REMINDER_LEAD_MS = 10 * 60_000;
 // Before the pick-up: the time that a reminder has when the server knows no position.
@@ -18,7 +18,7 @@ const MIN_SCHEDULING_DELAY_MS = 5000;
 // Android allows about 50 scheduled notifications, and iOS 64.
 const MAX_REMINDER_COUNT = 40;
 
-let lastSynchronization = Promise.resolve();
+const enqueueSynchronization = createTaskQueue();
 
 function getReminderId(orderId) {
   return `reminder-${orderId}`;
@@ -68,8 +68,7 @@ async function applySchedule() {
 
 /** Makes the phone's scheduled reminders match the cached schedule. Calls run one at a time. */
 export function synchronizeReminders() {
-  lastSynchronization = lastSynchronization.then(applySchedule).catch(reportError);
-  return lastSynchronization;
+  return enqueueSynchronization(applySchedule);
 }
 
 /** Awaited, so that a headless task does not end before the reminder has moved. */

@@ -2,7 +2,7 @@ import {
   addMinutes,
   advanceTime,
   buildReservation,
-  FakeApiError,
+  CACHE_WRITE_DELAY_MS,
   restartServices,
   sendCancellation,
   sendFlightDelay,
@@ -13,7 +13,6 @@ import { refetchSchedule } from './schedule';
 import { endSession } from './session';
 
 const MS_PER_MINUTE = 60_000;
-const CACHE_WRITE_DELAY_MS = 1000;
 // Its leave-by time is 1:35 pm, so its reminder is due 25 minutes into the test.
 const buildImminentReservation = (overrides) =>
   buildReservation({ scheduledPickupAt: '2027-03-02T14:45:00+11:00', ...overrides });
@@ -130,9 +129,7 @@ describe('flight changes', () => {
     await sendFlightDelay(api, 30);
     await restartServices(adapters);
     api.setIsReachable(true);
-    api.setHandler('GET /reservations/schedule', () => {
-      throw new FakeApiError(503, 'service_unavailable');
-    });
+    api.setError('GET /reservations/schedule', 503, 'service_unavailable');
 
     await adapters.location.runBackgroundTask();
 

@@ -1,13 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { advanceTime, buildOrder, restartServices, startTestServices } from '../../testSupport';
+import {
+  advanceTime,
+  buildOrder,
+  CACHE_WRITE_DELAY_MS,
+  restartServices,
+  startTestServices,
+} from '../../testSupport';
 import { logOut } from './authentication';
 import { cacheOrder } from './driverState';
 import { queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { beginSession, endSession, onSessionEnd, sessionStore } from './session';
-
-const CACHE_WRITE_INTERVAL_MS = 1000;
 
 async function readAllStoredText() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
@@ -18,7 +22,7 @@ describe('restore', () => {
     const { api, adapters } = await startTestServices();
     const failingQuery = { queryKey: queryKeys.driver, queryFn: () => Promise.reject(new Error()) };
     await queryClient.prefetchQuery({ ...failingQuery, staleTime: 0 });
-    await advanceTime(CACHE_WRITE_INTERVAL_MS);
+    await advanceTime(CACHE_WRITE_DELAY_MS);
 
     await restartServices(adapters);
 
@@ -42,7 +46,7 @@ describe('restore', () => {
   test("never loads another driver's cache", async () => {
     await startTestServices();
     cacheOrder(buildOrder({ id: 'order-1' }));
-    await advanceTime(CACHE_WRITE_INTERVAL_MS);
+    await advanceTime(CACHE_WRITE_DELAY_MS);
 
     await beginSession({ accessToken: 'access-1', refreshToken: '', driver: { id: 'driver-2' } });
 
@@ -64,11 +68,11 @@ describe('teardown', () => {
 
   test('leaves no token or personal data in storage, even with a cache write due', async () => {
     await startTestServices();
-    await advanceTime(CACHE_WRITE_INTERVAL_MS);
+    await advanceTime(CACHE_WRITE_DELAY_MS);
     cacheOrder(buildOrder());
 
     await logOut();
-    await advanceTime(2 * CACHE_WRITE_INTERVAL_MS);
+    await advanceTime(2 * CACHE_WRITE_DELAY_MS);
 
     expect(await readAllStoredText()).not.toMatch(/access-1|driver-1|Passenger/);
   });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { advanceTime, FakeApiError, restartServices, TEST_START_TIME } from '../../testSupport';
+import { advanceTime, restartServices, TEST_START_TIME } from '../../testSupport';
 import { advanceStage, arrangeTrip, startTripServices } from '../../testSupport/tripFixtures';
 import { activeOrderStore } from './activeOrder';
 import { flushPendingUploads, logOut } from './authentication';
@@ -25,7 +25,7 @@ function getTimeAfterStart(durationMs) {
 }
 
 describe('without a network', () => {
-  it('applies a stage at once', async () => {
+  test('applies a stage at once', async () => {
     await startOfflineTrip();
 
     await advanceStage();
@@ -33,7 +33,7 @@ describe('without a network', () => {
     expect(activeOrderStore.getState().status).toBe('arrived');
   });
 
-  it('keeps the stage across a restart', async () => {
+  test('keeps the stage across a restart', async () => {
     const { adapters } = await startOfflineTrip();
     await advanceStage();
 
@@ -42,7 +42,7 @@ describe('without a network', () => {
     expect(activeOrderStore.getState().status).toBe('arrived');
   });
 
-  it('does not reopen a completed trip after a restart', async () => {
+  test('does not reopen a completed trip after a restart', async () => {
     const { adapters } = await startOfflineTrip({ status: 'on_board' });
     await advanceTime(2000);
     await advanceStage();
@@ -52,14 +52,14 @@ describe('without a network', () => {
     expect(activeOrderStore.getState()).toBeNull();
   });
 
-  it('fails the flush that precedes a logout', async () => {
+  test('fails the flush that precedes a logout', async () => {
     await startOfflineTrip();
     await advanceStage();
 
     expect(await flushPendingUploads()).toBe(false);
   });
 
-  it('deletes the stored requests on logout', async () => {
+  test('deletes the stored requests on logout', async () => {
     await startOfflineTrip();
     await advanceStage();
 
@@ -70,7 +70,7 @@ describe('without a network', () => {
 });
 
 describe('replay', () => {
-  it('sends the stages in order, each with its tap time', async () => {
+  test('sends the stages in order, each with its tap time', async () => {
     const { api } = await startOfflineTrip();
     await advanceStage();
     await advanceTime(MINUTE_MS);
@@ -84,7 +84,7 @@ describe('replay', () => {
     ]);
   });
 
-  it('uses the server clock when the phone clock is 10 minutes behind', async () => {
+  test('uses the server clock when the phone clock is 10 minutes behind', async () => {
     const { api } = await startTripServices({
       arrange(environment) {
         arrangeTrip()(environment);
@@ -97,9 +97,9 @@ describe('replay', () => {
     expect(api.state.stageRequests[0].occurredAt).toBe(getTimeAfterStart(10 * MINUTE_MS));
   });
 
-  it('retries after a server error', async () => {
+  test('retries after a server error', async () => {
     const { api } = await startTripServices({ arrange: arrangeTrip() });
-    api.setHandler(STAGE_ROUTE, () => Promise.reject(new FakeApiError(503, 'service_unavailable')));
+    api.setError(STAGE_ROUTE, 503, 'service_unavailable');
 
     await advanceStage();
     await advanceTime(1000);
@@ -107,9 +107,9 @@ describe('replay', () => {
     expect(api.getRequests(STAGE_ROUTE)).toHaveLength(2);
   });
 
-  it('drops a request that the server rejects', async () => {
+  test('drops a request that the server rejects', async () => {
     const { api } = await startTripServices({ arrange: arrangeTrip() });
-    api.setHandler(STAGE_ROUTE, () => Promise.reject(new FakeApiError(409, 'invalid_stage')));
+    api.setError(STAGE_ROUTE, 409, 'invalid_stage');
 
     await advanceStage();
 
@@ -128,7 +128,7 @@ describe('in the background, where Android runs no retry timer', () => {
     return { api, adapters };
   }
 
-  it('is sent after a location report succeeds', async () => {
+  test('is sent after a location report succeeds', async () => {
     const { api, adapters } = await queueStageInBackground();
 
     await adapters.location.runBackgroundTask();
@@ -136,7 +136,7 @@ describe('in the background, where Android runs no retry timer', () => {
     expect(api.state.orders[0].status).toBe('arrived');
   });
 
-  it('is sent by the periodic task once the last trip has stopped location updates', async () => {
+  test('is sent by the periodic task once the last trip has stopped location updates', async () => {
     const { api, adapters } = await queueStageInBackground({ status: 'on_board' });
 
     await adapters.backgroundTask.run();
@@ -144,7 +144,7 @@ describe('in the background, where Android runs no retry timer', () => {
     expect(api.state.orders[0].status).toBe('completed');
   });
 
-  it('unregisters the periodic task once it is empty', async () => {
+  test('unregisters the periodic task once it is empty', async () => {
     const { adapters } = await queueStageInBackground({ status: 'on_board' });
 
     await adapters.backgroundTask.run();
@@ -161,7 +161,7 @@ describe('an order that was cancelled while the phone was offline', () => {
     return environment;
   }
 
-  it('ends when the passenger had not boarded', async () => {
+  test('ends when the passenger had not boarded', async () => {
     const { api } = await startCancelledTrip(1);
 
     await reconnect(api);
@@ -169,7 +169,7 @@ describe('an order that was cancelled while the phone was offline', () => {
     expect(activeOrderStore.getState()).toBeNull();
   });
 
-  it('continues, also after a restart, when the passenger had boarded', async () => {
+  test('continues, also after a restart, when the passenger had boarded', async () => {
     const { api, adapters } = await startCancelledTrip(2);
 
     await reconnect(api);
@@ -178,7 +178,7 @@ describe('an order that was cancelled while the phone was offline', () => {
     expect(activeOrderStore.getState().status).toBe('on_board');
   });
 
-  it('still sends every stage', async () => {
+  test('still sends every stage', async () => {
     const { api } = await startCancelledTrip(3);
 
     await reconnect(api);

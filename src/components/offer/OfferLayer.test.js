@@ -4,14 +4,16 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import {
   advanceTime,
+  buildFlight,
   buildOrder,
-  FakeApiError,
   getCurrentRoute,
   navigateTo,
   pressButton,
   renderApp,
   restartApp,
   sendOffer,
+  waitForever,
+  waitForIdle,
 } from '../../../testSupport';
 
 const ACCEPT_ROUTE = 'POST /offers/{offerId}/accept';
@@ -40,6 +42,14 @@ describe('a new offer', () => {
       expect(screen.getByText(text, { exact: false })).toBeOnTheScreen();
     },
   );
+
+  test.each(['QF437', /1:45 pm/])('with a flight shows %s', async (text) => {
+    const { api } = await renderOnline();
+
+    await sendOffer(api, { order: buildOrder({ flight: buildFlight() }) });
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
 
   test('appears over another screen', async () => {
     const { api } = await renderOnline();
@@ -113,7 +123,7 @@ describe('the countdown', () => {
     const { api } = await renderOffer();
 
     api.sendDriverEvent('offer_expired', { id: 'offer-1' });
-    await advanceTime(50);
+    await waitForIdle();
 
     expect(queryAcceptButton()).toBeNull();
   });
@@ -131,7 +141,7 @@ describe('Accept', () => {
   describe('when another driver has the order', () => {
     async function acceptTakenOffer() {
       const { api } = await renderOffer();
-      api.setHandler(ACCEPT_ROUTE, () => Promise.reject(new FakeApiError(409, 'taken')));
+      api.setError(ACCEPT_ROUTE, 409, 'taken');
       await pressButton('Accept');
     }
 
@@ -173,7 +183,7 @@ describe('Accept', () => {
 
   test('keeps the sheet past the deadline while the request is in flight', async () => {
     const { api } = await renderOffer();
-    api.setHandler(ACCEPT_ROUTE, () => new Promise(() => {}));
+    api.setHandler(ACCEPT_ROUTE, waitForever);
     await advanceTime(19_000);
 
     await pressButton('Accept');
@@ -208,7 +218,7 @@ describe('Decline', () => {
     const { api } = await renderOffer();
 
     act(() => fireGestureHandler(getByGestureTestId('offer-swipe'), [{ translationY }]));
-    await advanceTime(50);
+    await waitForIdle();
 
     expect(api.getRequests(DECLINE_ROUTE)).toHaveLength(expectedCount);
   });

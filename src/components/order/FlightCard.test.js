@@ -54,3 +54,12 @@ test("keeps the data's age current", async () => {
 
   expect(screen.getByText('Updated 2 min ago')).toBeOnTheScreen();
 });
+
+test.each([
+  ['terminal', 'T2'],
+  ['gate', '23'],
+])('shows the %s', async (_field, expectedText) => {
+  await renderFlight();
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

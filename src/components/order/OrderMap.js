@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTripLines } from '../../hooks/useOrderDetail';
+import { useTripLines } from '../../hooks/useTripLines';
 import { layout } from '../../styles/layout';
 import { formatOrderTitle } from '../../utils/orderText';
 import { Map } from '../map/Map';

@@ -6,7 +6,7 @@ import { calculateProgress, getPoseAtOffset } from './progress';
 const route = prepareRoute(buildRightTurnRoute());
 
 describe('calculateProgress', () => {
-  it('returns the next and the following maneuver', () => {
+  test('returns the next and the following maneuver', () => {
     expect(calculateProgress(route, 550)).toMatchObject({
       nextManeuver: { type: 'turn' },
       followingManeuver: { type: 'arrive' },
@@ -14,18 +14,18 @@ describe('calculateProgress', () => {
     });
   });
 
-  it('returns the distance and the time to the destination', () => {
+  test('returns the distance and the time to the destination', () => {
     expect(calculateProgress(route, 550)).toMatchObject({
       remainingMeters: expect.closeTo(1450),
       remainingSeconds: expect.closeTo(145),
     });
   });
 
-  it('has no following maneuver on the last step', () => {
+  test('has no following maneuver on the last step', () => {
     expect(calculateProgress(route, 1500).followingManeuver).toBeNull();
   });
 
-  it.each([
+  test.each([
     [1960, false],
     [1975, true],
     [route.distanceMeters, true],
@@ -35,13 +35,13 @@ describe('calculateProgress', () => {
 });
 
 describe('getPoseAtOffset', () => {
-  it('interpolates between vertices', () => {
+  test('interpolates between vertices', () => {
     const expectedPoint = buildPoint({ north: 1000, east: 225 });
 
     expect(measureDistance(getPoseAtOffset(route, 1225), expectedPoint)).toBeLessThan(1);
   });
 
-  it('keeps the last heading at the end of the route', () => {
+  test('keeps the last heading at the end of the route', () => {
     expect(getPoseAtOffset(route, route.distanceMeters + 1).heading).toBeCloseTo(EAST, 0);
   });
 });

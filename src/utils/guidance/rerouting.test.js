@@ -9,27 +9,27 @@ const offRoute = { ...createTracking(), offsetMeters: 500, isOffRoute: true, las
 const attempt = recordAttempt(null, carParkFix, 0);
 
 describe('shouldReroute', () => {
-  it('is true as soon as the vehicle is off the route', () => {
+  test('is true as soon as the vehicle is off the route', () => {
     expect(shouldReroute({ route, tracking: offRoute, attempt: null, nowMs: 0 })).toBe(true);
   });
 
-  it('is false while the vehicle stays where the last route was requested', () => {
+  test('is false while the vehicle stays where the last route was requested', () => {
     expect(shouldReroute({ route, tracking: offRoute, attempt, nowMs: 600_000 })).toBe(false);
   });
 
-  it('is true again after the delay and 50 m of travel', () => {
+  test('is true again after the delay and 50 m of travel', () => {
     const tracking = { ...offRoute, lastFix: buildFix({ north: 500, east: 160 }) };
 
     expect(shouldReroute({ route, tracking, attempt, nowMs: 5000 })).toBe(true);
   });
 
-  it('is true without travel when the last request failed', () => {
+  test('is true without travel when the last request failed', () => {
     const failed = { ...attempt, hasFailed: true };
 
     expect(shouldReroute({ route, tracking: offRoute, attempt: failed, nowMs: 5000 })).toBe(true);
   });
 
-  it.each([
+  test.each([
     [100, 2, false],
     [100, 12, true],
     [200, 2, true],
@@ -42,7 +42,7 @@ describe('shouldReroute', () => {
 });
 
 describe('isRetryDue', () => {
-  it.each([
+  test.each([
     [1, 5000],
     [2, 10_000],
     [4, 40_000],
@@ -55,7 +55,7 @@ describe('isRetryDue', () => {
 });
 
 describe('isWorthSwitching', () => {
-  it.each([
+  test.each([
     [119, false],
     [120, true],
   ])('for a saving of %i s, is %s', (savedSeconds, expected) => {

@@ -24,17 +24,17 @@ function buildFixes(count, buildOptions) {
 describe('applyFix', () => {
   const at500Meters = applyFixes(rightTurnRoute, buildNorthboundFixes(0, 500));
 
-  it('follows a vehicle along the route', () => {
+  test('follows a vehicle along the route', () => {
     expect(at500Meters.offsetMeters).toBeCloseTo(500, 0);
   });
 
-  it('locates a first fix in the middle of the route', () => {
+  test('locates a first fix in the middle of the route', () => {
     const fix = buildFix({ north: 1000, east: 300, heading: EAST });
 
     expect(applyFixes(rightTurnRoute, [fix]).offsetMeters).toBeCloseTo(1300, 0);
   });
 
-  it('follows fixes that have no speed or heading', () => {
+  test('follows fixes that have no speed or heading', () => {
     const fixes = buildNorthboundFixes(0, 500).map((fix) => ({
       ...fix,
       speedMps: null,
@@ -44,19 +44,19 @@ describe('applyFix', () => {
     expect(applyFixes(rightTurnRoute, fixes).offsetMeters).toBeCloseTo(490, 0);
   });
 
-  it('ignores an inaccurate fix', () => {
+  test('ignores an inaccurate fix', () => {
     const fix = buildFix({ north: 510, east: 40, seconds: 51, accuracyMeters: 120 });
 
     expect(applyFix(rightTurnRoute, at500Meters, fix)).toBe(at500Meters);
   });
 
-  it('ignores a fix that is older than the previous one', () => {
+  test('ignores a fix that is older than the previous one', () => {
     const fix = buildFix({ north: 490, seconds: 49 });
 
     expect(applyFix(rightTurnRoute, at500Meters, fix)).toBe(at500Meters);
   });
 
-  it('skips no step during a 9 s jump to a later road', () => {
+  test('skips no step during a 9 s jump to a later road', () => {
     const fixes = buildFixes(9, (count) => ({
       north: 1000,
       east: 200 + count * 10,
@@ -67,19 +67,19 @@ describe('applyFix', () => {
     expect(applyFixes(rightTurnRoute, fixes, at500Meters)).toBe(at500Meters);
   });
 
-  it('stays on the route during a 9 s jump away from it', () => {
+  test('stays on the route during a 9 s jump away from it', () => {
     const fixes = buildFixes(9, (count) => ({ north: 500, east: -400, seconds: 50 + count }));
 
     expect(applyFixes(rightTurnRoute, fixes, at500Meters).isOffRoute).toBe(false);
   });
 
-  it('stays on the route after one fix 55 m beside it', () => {
+  test('stays on the route after one fix 55 m beside it', () => {
     const fix = buildFix({ north: 510, east: 55, seconds: 51 });
 
     expect(applyFix(rightTurnRoute, at500Meters, fix).isOffRoute).toBe(false);
   });
 
-  it('leaves the route within 6 s of a wrong turn', () => {
+  test('leaves the route within 6 s of a wrong turn', () => {
     const fixes = buildFixes(6, (count) => ({
       north: 500,
       east: -count * 10.5,
@@ -90,11 +90,11 @@ describe('applyFix', () => {
     expect(applyFixes(rightTurnRoute, fixes, at500Meters).isOffRoute).toBe(true);
   });
 
-  it('leaves the route within 6 s of missing a turn', () => {
+  test('leaves the route within 6 s of missing a turn', () => {
     expect(applyFixes(rightTurnRoute, buildNorthboundFixes(0, 1060)).isOffRoute).toBe(true);
   });
 
-  it('leaves the route on a parallel street whose fixes straddle the 50 m limit', () => {
+  test('leaves the route on a parallel street whose fixes straddle the 50 m limit', () => {
     const fixes = buildFixes(4, (count) => ({
       north: 500 + count * 10,
       east: count % 2 ? 55 : 40,
@@ -104,7 +104,7 @@ describe('applyFix', () => {
     expect(applyFixes(rightTurnRoute, fixes, at500Meters).isOffRoute).toBe(true);
   });
 
-  it('leaves the route when the vehicle drives it in the opposite direction', () => {
+  test('leaves the route when the vehicle drives it in the opposite direction', () => {
     const fixes = buildFixes(4, (count) => ({
       north: 500 - count * 10,
       heading: SOUTH,
@@ -114,14 +114,14 @@ describe('applyFix', () => {
     expect(applyFixes(rightTurnRoute, fixes, at500Meters).isOffRoute).toBe(true);
   });
 
-  it('rejoins the route further on after a detour', () => {
+  test('rejoins the route further on after a detour', () => {
     const offRoute = { ...at500Meters, isOffRoute: true, deviationStartedAtMs: 51_000 };
     const fix = buildFix({ north: 1000, east: 800, heading: EAST, seconds: 80 });
 
     expect(applyFix(rightTurnRoute, offRoute, fix).offsetMeters).toBeCloseTo(1800, 0);
   });
 
-  it('does not drift past the turn while the vehicle waits before it', () => {
+  test('does not drift past the turn while the vehicle waits before it', () => {
     const atStopLine = applyFixes(rightTurnRoute, buildNorthboundFixes(0, 990));
     const fixes = buildFixes(60, (count) => ({
       north: 1000,
@@ -133,7 +133,7 @@ describe('applyFix', () => {
     expect(applyFixes(rightTurnRoute, fixes, atStopLine).offsetMeters).toBeCloseTo(990, 0);
   });
 
-  it.each([1, 2, 3, 4, 5])(
+  test.each([1, 2, 3, 4, 5])(
     'keeps to the right pass of a self-overlapping loop (seed %i)',
     (seed) => {
       const loop = [{}, { north: 300 }, { north: 300, east: 30 }, { east: 30 }];
@@ -156,15 +156,15 @@ describe('applyTick', () => {
   );
   const atPortal = applyFixes(tunnelRoute, buildNorthboundFixes(0, 300));
 
-  it('advances at the entry speed through a tunnel without fixes', () => {
+  test('advances at the entry speed through a tunnel without fixes', () => {
     expect(applyTick(tunnelRoute, atPortal, 50_000).offsetMeters).toBeCloseTo(500, 0);
   });
 
-  it('stops the estimate at the end of the tunnel', () => {
+  test('stops the estimate at the end of the tunnel', () => {
     expect(applyTick(tunnelRoute, atPortal, 300_000).offsetMeters).toBe(800);
   });
 
-  it('corrects the estimate with the first fix after the tunnel', () => {
+  test('corrects the estimate with the first fix after the tunnel', () => {
     const estimated = applyTick(tunnelRoute, atPortal, 70_000);
 
     const tracking = applyFix(tunnelRoute, estimated, buildFix({ north: 850, seconds: 71 }));
@@ -172,13 +172,13 @@ describe('applyTick', () => {
     expect(tracking.offsetMeters).toBeCloseTo(850, 0);
   });
 
-  it('does not advance when the signal is lost on an open road', () => {
+  test('does not advance when the signal is lost on an open road', () => {
     const onOpenRoad = applyFixes(tunnelRoute, buildNorthboundFixes(0, 100));
 
     expect(applyTick(tunnelRoute, onOpenRoad, 60_000)).toBe(onOpenRoad);
   });
 
-  it('does not advance a vehicle that stopped before the tunnel', () => {
+  test('does not advance a vehicle that stopped before the tunnel', () => {
     const stopped = applyFixes(tunnelRoute, [buildFix({ north: 300, speedMps: 0 })]);
 
     expect(applyTick(tunnelRoute, stopped, 60_000)).toBe(stopped);

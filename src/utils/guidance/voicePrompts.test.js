@@ -14,7 +14,7 @@ function listSpokenTexts(offsetsMeters) {
 }
 
 describe('collectDuePrompts', () => {
-  it('returns each prompt once and in order', () => {
+  test('returns each prompt once and in order', () => {
     const offsetsMeters = Array.from({ length: 101 }, (_, index) => index * 20);
 
     expect(listSpokenTexts(offsetsMeters)).toEqual([
@@ -26,19 +26,19 @@ describe('collectDuePrompts', () => {
     ]);
   });
 
-  it('does not repeat a prompt after the offset is corrected backwards', () => {
+  test('does not repeat a prompt after the offset is corrected backwards', () => {
     expect(listSpokenTexts([610, 590, 610])).toEqual(['Road 1 in 400 metres']);
   });
 
-  it('returns only the nearest prompt of a maneuver when several are due', () => {
+  test('returns only the nearest prompt of a maneuver when several are due', () => {
     expect(listSpokenTexts([950])).toEqual(['Road 1 now']);
   });
 
-  it('omits an advance prompt whose distance is out of date', () => {
+  test('omits an advance prompt whose distance is out of date', () => {
     expect(listSpokenTexts([800])).toEqual([]);
   });
 
-  it('omits the prompts of maneuvers that are behind the vehicle', () => {
+  test('omits the prompts of maneuvers that are behind the vehicle', () => {
     expect(listSpokenTexts([1300])).toEqual([]);
   });
 });
