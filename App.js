@@ -9,9 +9,9 @@ import { UiProvider } from './src/components/UiProvider';
 import { AdaptersContext } from './src/context/AdaptersContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { RecoveryScreen } from './src/screens/RecoveryScreen';
-import { discardRefetchableQueries } from './src/services/driverState';
 import { reportError } from './src/services/errorReporting';
-import { queryClient } from './src/services/queryClient';
+import { discardRefetchableQueries } from './src/services/realtime/driverState';
+import { queryClient } from './src/services/storage/queryClient';
 import { fontAssets } from './src/styles/fontAssets';
 import { layout } from './src/styles/layout';
 

@@ -36,7 +36,7 @@ const nativeModuleImports = {
   message: 'Only src/adapters imports this native module.',
 };
 const transportImports = {
-  regex: '^(axios|socket\\.io-client)$|/services/(\\w+Api|apiClient|socket)$',
+  regex: '^(axios|socket\\.io-client)$|/services/(api/|realtime/socket$)',
   message: 'Screens and components reach the server through a hook in src/hooks.',
 };
 

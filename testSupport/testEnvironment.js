@@ -2,12 +2,12 @@ import { act, cleanup } from '@testing-library/react-native';
 
 import { createFakes } from '../dev/fakes';
 import { createFakeApi } from '../dev/fakes/api';
-import { apiClient } from '../src/services/apiClient';
-import { signIn } from '../src/services/authentication';
+import { apiClient } from '../src/services/api/apiClient';
 import { markPermissionsPrompted, PERMISSION_NAMES } from '../src/services/permissions';
-import { closeQueryCache } from '../src/services/queryClient';
-import { restoreSession } from '../src/services/session';
+import { signIn } from '../src/services/session/authentication';
+import { restoreSession } from '../src/services/session/session';
 import { startServices } from '../src/services/startServices';
+import { closeQueryCache } from '../src/services/storage/queryClient';
 
 /** The time at which every test starts: 1 pm in Melbourne. */
 export const TEST_START_TIME = '2027-03-02T13:00:00+11:00';

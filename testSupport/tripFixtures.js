@@ -1,7 +1,7 @@
 import { buildOrder } from '../dev/fakes/api/orders';
-import { activeOrderStore } from '../src/services/activeOrder';
-import { ensureDriverState } from '../src/services/onlineStatus';
-import { enqueueNextStage } from '../src/services/stageQueue';
+import { ensureDriverState } from '../src/services/realtime/onlineStatus';
+import { activeOrderStore } from '../src/services/trip/activeOrder';
+import { enqueueNextStage } from '../src/services/trip/stageQueue';
 import { buildPoint, buildRightTurnRoute, buildRoute } from './routeFixtures';
 import { advanceTime, startTestServices } from './testEnvironment';
 import { pressButton } from './userActions';

@@ -1,6 +1,6 @@
-import { activeOrderStore } from '../../src/services/activeOrder';
-import { createStoredValue } from '../../src/services/deviceStorage';
-import { guidanceStore } from '../../src/services/guidance';
+import { createStoredValue } from '../../src/services/storage/deviceStorage';
+import { activeOrderStore } from '../../src/services/trip/activeOrder';
+import { guidanceStore } from '../../src/services/trip/guidance';
 import { measureDistance, measureHeading, translatePoint } from '../../src/utils/guidance/geometry';
 import { getPoseAtOffset } from '../../src/utils/guidance/progress';
 

@@ -1,4 +1,4 @@
-import { createGuidanceSession } from '../../src/services/guidanceSession';
+import { createGuidanceSession } from '../../src/services/trip/guidanceSession';
 import { translatePoint } from '../../src/utils/guidance/geometry';
 import { prepareRoute } from '../../src/utils/guidance/prepareRoute';
 import { getPoseAtOffset } from '../../src/utils/guidance/progress';

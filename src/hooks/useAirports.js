@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchAirports } from '../services/airportsApi';
+import { fetchAirports } from '../services/api/airportsApi';
 
 /** The operator's airports, or none until they have loaded. */
 export function useAirports() {

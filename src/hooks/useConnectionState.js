@@ -1,4 +1,4 @@
-import { connectionStore } from '../services/socket';
+import { connectionStore } from '../services/realtime/socket';
 import { useStore } from './useStore';
 
 /** `connecting`, `connected`, `reconnecting` or `offline`. */

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { fetchDocuments, uploadDocument } from '../services/documentsApi';
+import { fetchDocuments, uploadDocument } from '../services/api/documentsApi';
 import { reportError } from '../services/errorReporting';
 import { useAdapters } from './useAdapters';
 

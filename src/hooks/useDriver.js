@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { fetchDriver, updateDriver } from '../services/driverApi';
-import { queryKeys } from '../services/queryKeys';
+import { fetchDriver, updateDriver } from '../services/api/driverApi';
+import { queryKeys } from '../services/storage/queryKeys';
 
 export function useDriver() {
   return useQuery({ queryKey: queryKeys.driver, queryFn: fetchDriver });

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { driverStateQuery } from '../services/onlineStatus';
+import { driverStateQuery } from '../services/realtime/onlineStatus';
 
 /** The query for `{ online, offer, activeOrder }`. */
 export function useDriverState() {

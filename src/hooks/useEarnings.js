@@ -7,8 +7,8 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { fetchEarnings } from '../services/earningsApi';
-import { queryKeys } from '../services/queryKeys';
+import { fetchEarnings } from '../services/api/earningsApi';
+import { queryKeys } from '../services/storage/queryKeys';
 import { cursorPagination } from '../utils/pagination';
 
 // Midnight and the release of a pending earning change the figures with no event.

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { guidanceStore } from '../services/guidance';
+import { guidanceStore } from '../services/trip/guidance';
 
 /**
  * One value of the guidance snapshot. The component re-renders only when that value changes, so

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { activeOrderStore } from '../services/activeOrder';
-import { flushPendingUploads, logOut } from '../services/authentication';
+import { flushPendingUploads, logOut } from '../services/session/authentication';
+import { activeOrderStore } from '../services/trip/activeOrder';
 
 /**
  * The logout flow. `confirmation` names the question to ask: `trip_in_progress`, `unsent_uploads`

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { getDriverState } from '../services/driverState';
-import { PushService } from '../services/pushService';
+import { PushService } from '../services/notifications/pushService';
+import { getDriverState } from '../services/realtime/driverState';
 
 /** Opens the order of a tapped notification, or Home while that order is on offer. */
 export function useNotificationTaps() {

@@ -1,8 +1,8 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { readEventIdsStore } from '../services/notificationHistory';
-import { fetchNotifications } from '../services/notificationsApi';
-import { queryKeys } from '../services/queryKeys';
+import { fetchNotifications } from '../services/api/notificationsApi';
+import { readEventIdsStore } from '../services/notifications/notificationHistory';
+import { queryKeys } from '../services/storage/queryKeys';
 import { cursorPagination, listItems } from '../utils/pagination';
 import { useAdapters } from './useAdapters';
 import { useStore } from './useStore';

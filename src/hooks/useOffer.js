@@ -1,12 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { isTransientError } from '../services/apiError';
-import { cacheOrder } from '../services/driverState';
+import { isTransientError } from '../services/api/apiError';
+import { acceptOffer, declineOffer } from '../services/api/offersApi';
 import { reportError } from '../services/errorReporting';
-import { acceptOffer, declineOffer } from '../services/offersApi';
-import { queryKeys } from '../services/queryKeys';
+import { cacheOrder } from '../services/realtime/driverState';
 import { getServerTimeMs } from '../services/serverClock';
+import { queryKeys } from '../services/storage/queryKeys';
 import { showErrorToast } from '../utils/toast';
 import { useActiveOrder } from './useActiveOrder';
 import { useAdapters } from './useAdapters';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { goOffline, goOnline } from '../services/onlineStatus';
 import { canReadLocation } from '../services/permissions';
+import { goOffline, goOnline } from '../services/realtime/onlineStatus';
 import { showErrorToast } from '../utils/toast';
 import { useAdapters } from './useAdapters';
 import { useConnectionState } from './useConnectionState';

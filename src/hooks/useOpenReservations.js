@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-import { queryKeys } from '../services/queryKeys';
-import { fetchOpenReservations } from '../services/reservationsApi';
+import { fetchOpenReservations } from '../services/api/reservationsApi';
+import { queryKeys } from '../services/storage/queryKeys';
 import { cursorPagination } from '../utils/pagination';
 
 // Other drivers reserve these orders, and no event reports it.

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { getDriverState } from '../services/driverState';
-import { fetchOrder } from '../services/ordersApi';
-import { queryKeys } from '../services/queryKeys';
+import { fetchOrder } from '../services/api/ordersApi';
+import { getDriverState } from '../services/realtime/driverState';
+import { queryKeys } from '../services/storage/queryKeys';
 
 export function useOrder(orderId) {
   return useQuery({

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { markNotificationsRead } from '../services/notificationHistory';
-import { queryClient } from '../services/queryClient';
-import { queryKeys } from '../services/queryKeys';
+import { markNotificationsRead } from '../services/notifications/notificationHistory';
+import { queryClient } from '../services/storage/queryClient';
+import { queryKeys } from '../services/storage/queryKeys';
 import { listItems } from '../utils/pagination';
 import { useNotifications } from './useNotifications';
 import { useOrder } from './useOrder';

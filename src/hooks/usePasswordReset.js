@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { confirmPasswordReset, requestPasswordReset } from '../services/passwordResetApi';
+import { confirmPasswordReset, requestPasswordReset } from '../services/api/passwordResetApi';
 
 /** A mutation that takes `{ email }`. It succeeds whether or not the email has an account. */
 export function useRequestPasswordReset() {

@@ -8,8 +8,8 @@ import {
   fetchPayoutMethods,
   removePayoutMethod,
   setDefaultPayoutMethod,
-} from '../services/payoutMethodsApi';
-import { queryKeys } from '../services/queryKeys';
+} from '../services/api/payoutMethodsApi';
+import { queryKeys } from '../services/storage/queryKeys';
 import { showErrorToast } from '../utils/toast';
 import { useAdapters } from './useAdapters';
 

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { fetchPayout, fetchPayouts } from '../services/payoutsApi';
-import { queryKeys } from '../services/queryKeys';
+import { fetchPayout, fetchPayouts } from '../services/api/payoutsApi';
+import { queryKeys } from '../services/storage/queryKeys';
 import { cursorPagination } from '../utils/pagination';
 
 export function usePayouts() {

@@ -2,7 +2,7 @@ import {
   isRecordingAvailable,
   recordingStatusStore,
   skippedOrderIdStore,
-} from '../services/recording';
+} from '../services/trip/recording';
 import { useDriver } from './useDriver';
 import { usePermissions } from './usePermissions';
 import { useStore } from './useStore';

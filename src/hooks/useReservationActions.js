@@ -1,14 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { i18n } from '../locales/i18n';
-import { cacheOrder } from '../services/driverState';
-import { queryClient } from '../services/queryClient';
-import { queryKeys } from '../services/queryKeys';
-import { cancelReservation, reserveOrder } from '../services/reservationsApi';
+import { cancelReservation, reserveOrder } from '../services/api/reservationsApi';
+import { postStage } from '../services/api/stagesApi';
+import { cacheOrder } from '../services/realtime/driverState';
 import { refetchSchedule, replaceScheduledOrder } from '../services/schedule';
 import { getServerTimeMs } from '../services/serverClock';
-import { flushStageQueue } from '../services/stageQueue';
-import { postStage } from '../services/stagesApi';
+import { queryClient } from '../services/storage/queryClient';
+import { queryKeys } from '../services/storage/queryKeys';
+import { flushStageQueue } from '../services/trip/stageQueue';
 import { updatePages } from '../utils/pagination';
 import { showErrorToast, showToast } from '../utils/toast';
 import { useAdapters } from './useAdapters';

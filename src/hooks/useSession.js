@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { signIn } from '../services/authentication';
-import { sessionStore } from '../services/session';
+import { signIn } from '../services/session/authentication';
+import { sessionStore } from '../services/session/session';
 import { useStore } from './useStore';
 
 /** `{ status, endReason }`, as `sessionStore` describes them. */

@@ -1,8 +1,8 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 
-import { queryKeys } from '../services/queryKeys';
-import { shareStatement } from '../services/statements';
-import { fetchStatement } from '../services/statementsApi';
+import { fetchStatement } from '../services/api/statementsApi';
+import { shareStatement } from '../services/earnings/statements';
+import { queryKeys } from '../services/storage/queryKeys';
 import { showErrorToast } from '../utils/toast';
 
 export function useStatement({ period, date }) {

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { reportNoShow, stageRequestsStore, unsettledTripStore } from '../services/stageQueue';
+import { reportNoShow, stageRequestsStore, unsettledTripStore } from '../services/trip/stageQueue';
 import { getInterruptionReason } from '../utils/tripOutcome';
 import { useActiveOrder } from './useActiveOrder';
 import { useOrder } from './useOrder';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchRoute } from '../services/routesApi';
+import { fetchRoute } from '../services/api/routesApi';
 import { buildRouteLines, decodeRoute } from '../utils/routeGeometry';
 
 // Every offer fetches a route, and the app can run for days.

@@ -3,14 +3,14 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { i18n } from '../locales/i18n';
-import { isTransientError } from '../services/apiError';
-import { fetchPayoutQuote } from '../services/payoutsApi';
+import { isTransientError } from '../services/api/apiError';
+import { fetchPayoutQuote } from '../services/api/payoutsApi';
 import {
   confirmWithdrawal,
   findPayoutByKey,
   submitWithdrawal,
   unconfirmedWithdrawalStore,
-} from '../services/withdrawals';
+} from '../services/earnings/withdrawals';
 import { formatCurrency } from '../utils/formatters';
 import { showToast } from '../utils/toast';
 import { useStore } from './useStore';

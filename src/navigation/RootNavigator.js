@@ -9,7 +9,7 @@ import { useDriver } from '../hooks/useDriver';
 import { usePermissions } from '../hooks/usePermissions';
 import { useSession } from '../hooks/useSession';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
-import { restoreSession } from '../services/session';
+import { restoreSession } from '../services/session/session';
 import { navigationTheme } from '../styles/themes';
 import { navigationRef } from './navigationRef';
 import { onboardingScreens, signedOutScreens, stackScreens } from './screens';

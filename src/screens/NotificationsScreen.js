@@ -9,7 +9,7 @@ import { Screen } from '../components/Screen';
 import { SkeletonList } from '../components/SkeletonList';
 import { useNotifications } from '../hooks/useNotifications';
 import { useServerTime } from '../hooks/useServerTime';
-import { markNotificationsRead } from '../services/notificationHistory';
+import { markNotificationsRead } from '../services/notifications/notificationHistory';
 import { formatRelativeDay } from '../utils/formatters';
 
 const CLOCK_INTERVAL_MS = 60_000;

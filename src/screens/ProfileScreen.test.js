@@ -10,7 +10,7 @@ import {
   pressRole,
   renderApp,
 } from '../../testSupport';
-import { onBeforeLogout } from '../services/authentication';
+import { onBeforeLogout } from '../services/session/authentication';
 
 async function renderProfile({ driver, state, permissions } = {}) {
   const environment = await renderApp({

@@ -1,11 +1,11 @@
 import { combineSubscriptions } from '../utils/createEmitter';
 import { getAdapters } from './adapterRegistry';
-import { pollDriverEvents } from './driverEvents';
 import { reportError } from './errorReporting';
-import { synchronizeReminders } from './reminders';
+import { synchronizeReminders } from './notifications/reminders';
+import { pollDriverEvents } from './realtime/driverEvents';
 import { getScheduledOrders, onScheduleChange, refetchSchedule } from './schedule';
-import { onSessionEnd, sessionStore } from './session';
-import { flushStageQueue, stageRequestsStore } from './stageQueue';
+import { onSessionEnd, sessionStore } from './session/session';
+import { flushStageQueue, stageRequestsStore } from './trip/stageQueue';
 
 /** Undefined until the schedule has loaded. */
 function isTaskRequired() {

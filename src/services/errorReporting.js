@@ -1,5 +1,5 @@
 import { getAdapters } from './adapterRegistry';
-import { ApiError } from './apiError';
+import { ApiError } from './api/apiError';
 
 /** Records a failure that no screen displays. An `ApiError` is expected, so it is not recorded. */
 export function reportError(error) {

@@ -1,7 +1,7 @@
 import { createStore } from '../utils/createStore';
 import { getAdapters } from './adapterRegistry';
-import { createStoredValue } from './deviceStorage';
 import { reportError } from './errorReporting';
+import { createStoredValue } from './storage/deviceStorage';
 
 /** In the order in which the first launch requests them. */
 export const PERMISSION_NAMES = [

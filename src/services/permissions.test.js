@@ -1,6 +1,6 @@
 import { advanceTime, restartServices, startTestServices } from '../../testSupport';
-import { logOut } from './authentication';
 import { permissionsStore, resolvePermission } from './permissions';
+import { logOut } from './session/authentication';
 
 test('reads the statuses again on a return to the foreground', async () => {
   const { adapters } = await startTestServices({ permissions: { camera: 'denied' } });

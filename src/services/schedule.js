@@ -3,14 +3,14 @@ import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { combineSubscriptions, createEmitter } from '../utils/createEmitter';
 import { mergeOrderSummary, REMOVAL_KINDS } from '../utils/orderChanges';
 import { cursorPagination, listItems, updatePages } from '../utils/pagination';
-import { onDriverEvent, ORDER_EVENT_NAMES } from './driverEvents';
+import { fetchSchedule } from './api/reservationsApi';
 import { subscribeIsolated } from './errorReporting';
-import { positionStore } from './position';
-import { queryClient } from './queryClient';
-import { queryKeys } from './queryKeys';
-import { fetchSchedule } from './reservationsApi';
+import { positionStore } from './location/position';
+import { onDriverEvent, ORDER_EVENT_NAMES } from './realtime/driverEvents';
 import { getServerTimeMs } from './serverClock';
-import { isSignedIn, sessionStore } from './session';
+import { isSignedIn, sessionStore } from './session/session';
+import { queryClient } from './storage/queryClient';
+import { queryKeys } from './storage/queryKeys';
 
 // Leave-by times depend on the driver's position and on traffic.
 const REFETCH_INTERVAL_MS = 5 * 60_000;

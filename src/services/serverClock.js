@@ -1,5 +1,5 @@
-import { createStoredValue } from './deviceStorage';
 import { reportError } from './errorReporting';
+import { createStoredValue } from './storage/deviceStorage';
 
 const storedOffsetMs = createStoredValue({ key: 'serverClock', version: 1, defaultValue: 0 });
 

@@ -1,26 +1,26 @@
 import { combineSubscriptions } from '../utils/createEmitter';
-import { startActiveOrder } from './activeOrder';
 import { registerAdapters } from './adapterRegistry';
-import { startBackgroundLocation } from './backgroundLocation';
 import { startBackgroundPolling } from './backgroundPolling';
-import { startDriverEvents } from './driverEvents';
-import { startCacheSync } from './driverState';
-import { startEarningsSync } from './earningsSync';
-import { startEventNotifications } from './eventNotifications';
-import { startForegroundLocation } from './foregroundLocation';
-import { startGuidance } from './guidance';
-import { startLocationReporting } from './locationReporting';
-import { startNotificationHistory } from './notificationHistory';
-import { startOnlineStatus } from './onlineStatus';
+import { startEarningsSync } from './earnings/earningsSync';
+import { startStatements } from './earnings/statements';
+import { startWithdrawals } from './earnings/withdrawals';
+import { startBackgroundLocation } from './location/backgroundLocation';
+import { startForegroundLocation } from './location/foregroundLocation';
+import { startLocationReporting } from './location/locationReporting';
+import { startEventNotifications } from './notifications/eventNotifications';
+import { startNotificationHistory } from './notifications/notificationHistory';
+import { startReminders } from './notifications/reminders';
 import { startPermissions } from './permissions';
-import { startRecording } from './recording';
-import { startReminders } from './reminders';
+import { startDriverEvents } from './realtime/driverEvents';
+import { startCacheSync } from './realtime/driverState';
+import { startOnlineStatus } from './realtime/onlineStatus';
+import { startSocket } from './realtime/socket';
 import { startSchedule } from './schedule';
-import { startSession } from './session';
-import { startSocket } from './socket';
-import { startStageQueue } from './stageQueue';
-import { startStatements } from './statements';
-import { startWithdrawals } from './withdrawals';
+import { startSession } from './session/session';
+import { startActiveOrder } from './trip/activeOrder';
+import { startGuidance } from './trip/guidance';
+import { startRecording } from './trip/recording';
+import { startStageQueue } from './trip/stageQueue';
 
 // Each function takes the adapters, subscribes to what it needs, and returns a stop function.
 const START_FUNCTIONS = [

@@ -4,7 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 
 import { AdaptersContext } from '../../context/AdaptersContext';
 import { i18n } from '../../locales/i18n';
-import { queryKeys } from '../../services/queryKeys';
+import { queryKeys } from '../../services/storage/queryKeys';
 import { Map } from './Map';
 
 const CENTER = { lat: -37.67, lng: 144.85 };

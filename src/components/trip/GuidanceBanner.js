@@ -5,7 +5,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGuidance } from '../../hooks/useGuidance';
 import { usePermissions } from '../../hooks/usePermissions';
-import { retryGuidance } from '../../services/guidance';
+import { retryGuidance } from '../../services/trip/guidance';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { IconButton } from '../IconButton';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useStore } from '../../hooks/useStore';
-import { isMutedStore, toggleMute } from '../../services/guidance';
+import { isMutedStore, toggleMute } from '../../services/trip/guidance';
 import { spacing } from '../../styles/tokens';
 import { IconButton } from '../IconButton';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../hooks/useAdapters';
-import { enqueueNextStage } from '../../services/stageQueue';
+import { enqueueNextStage } from '../../services/trip/stageQueue';
 import { colors, radii } from '../../styles/tokens';
 import { Button } from '../Button';
 import { Row } from '../Row';

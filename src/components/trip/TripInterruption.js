@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { speakUnlessMuted } from '../../services/guidance';
+import { speakUnlessMuted } from '../../services/trip/guidance';
 import { formatCurrency } from '../../utils/formatters';
 import { Banner } from '../Banner';
 import { TripOutcome } from './TripOutcome';
