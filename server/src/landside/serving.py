@@ -1,12 +1,12 @@
 """Runs the API, a worker or the scheduler with the context that an entry point supplies."""
 
-import gc
 from collections.abc import Sequence
 
 import uvicorn
 from starlette.types import ASGIApp
 
 from landside.context import AppContext
+from landside.garbage_collection import tune_garbage_collector
 from landside.worker import create_worker
 
 # A socket message is one position or status, of about 200 bytes.
@@ -16,14 +16,6 @@ GRACEFUL_SHUTDOWN_TIMEOUT_SECONDS = 20
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
 # A whole fleet can reconnect at once. Linux caps this at net.core.somaxconn.
 LISTEN_BACKLOG = 8192
-GC_THRESHOLDS = (50_000, 20, 100)
-
-
-def tune_garbage_collector() -> None:
-    """With the defaults, a full collection pauses a replica with 5,000 sockets for a second."""
-    gc.collect()
-    gc.freeze()
-    gc.set_threshold(*GC_THRESHOLDS)
 
 
 def create_server_config(

@@ -39,6 +39,13 @@ def parse_payload(model: type[ModelT], payload: object) -> ModelT:
         raise convert_validation_errors(error.errors()) from None
 
 
+async def run_in_thread(function: Callable[[], ResultT], limiter: CapacityLimiter) -> ResultT:
+    try:
+        return await to_thread.run_sync(function, limiter=limiter)
+    except OUTAGE_ERRORS:
+        raise ServiceUnavailableError("PostgreSQL or Redis is unavailable") from None
+
+
 def authenticate_socket(
     context: AppContext, auth: object
 ) -> tuple[DriverIdentity, list[DriverEvent]]:
@@ -59,21 +66,17 @@ class DriverNamespace(socketio.AsyncNamespace):
         self.context = context
         self.connections: dict[str, Connection] = {}
         self.buffered_fixes: list[Fix] = []
-        self.thread_limiter = CapacityLimiter(THREAD_COUNT)
-
-    async def run_in_thread(self, function: Callable[[], ResultT]) -> ResultT:
-        try:
-            return await to_thread.run_sync(function, limiter=self.thread_limiter)
-        except OUTAGE_ERRORS:
-            raise ServiceUnavailableError("PostgreSQL or Redis is unavailable") from None
+        self.handshake_limiter = CapacityLimiter(THREAD_COUNT)
+        # Separate, so that a connected driver's event never waits behind a fleet's handshakes.
+        self.event_limiter = CapacityLimiter(THREAD_COUNT)
 
     async def on_connect(self, sid: str, _environ: object, auth: object = None) -> None:
         # The library also calls these two handlers for a client's event of the same name.
         if sid in self.connections:
             return
         try:
-            identity, events = await self.run_in_thread(
-                partial(authenticate_socket, self.context, auth)
+            identity, events = await run_in_thread(
+                partial(authenticate_socket, self.context, auth), self.handshake_limiter
             )
         except ApiError as error:
             raise HandshakeRefusedError(error.code, error.build_body()) from None
@@ -109,8 +112,9 @@ class DriverNamespace(socketio.AsyncNamespace):
                     "socket event rate is exceeded", retry_after_sec=RATE_WINDOW_SECONDS
                 )
             status = parse_payload(OnlineStatus, payload)
-            await self.run_in_thread(
-                partial(set_online, self.context, connection.identity, is_online=status.online)
+            await run_in_thread(
+                partial(set_online, self.context, connection.identity, is_online=status.online),
+                self.event_limiter,
             )
         except ApiError as error:
             return error.build_body()
