@@ -43,7 +43,7 @@ def set_online(context: AppContext, identity: DriverIdentity, *, is_online: bool
         if is_online:
             now = get_current_time()
             check_licence(driver, now)
-            # The app repeats `online` after each reconnect, which must not reset the idle time.
+            # A repeated request must not reset the idle time.
             driver_session.idle_since = driver_session.idle_since or now
         else:
             driver_session.idle_since = None
