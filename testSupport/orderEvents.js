@@ -5,6 +5,7 @@ import { buildFlight, summarizeOrder } from '../dev/fakes/api/orders';
 import { addMinutes, buildReservation } from '../dev/fakes/api/reservations';
 import { advanceTime, TEST_START_TIME, waitForIdle } from './testEnvironment';
 
+const OFFER_TAP_LOCK_MS = 700;
 const EVENT_NAMES = { pickup_shifted: 'flight_update', held: 'order_hold' };
 
 /** Replaces the order in the fake API with `order`, and sends the event of `kind` about it. */
@@ -58,10 +59,11 @@ export function sendCancellation(api) {
   });
 }
 
-/** Sends an offer whose countdown starts now. Takes the overrides of `buildOffer`. */
-export async function sendOffer(api, overrides) {
+/** Sends an offer with the overrides of `buildOffer`, and by default waits until it takes taps. */
+export async function sendOffer(api, overrides, { elapsedMs = OFFER_TAP_LOCK_MS } = {}) {
   api.state.offer = buildOffer({ sentAtMs: Date.now() + api.state.clockOffsetMs, ...overrides });
   api.sendDriverEvent('offer', api.state.offer);
   await advanceTime();
   await advanceTime(1);
+  await advanceTime(elapsedMs);
 }

@@ -7,7 +7,7 @@ import { Pill } from '../components/Pill';
 import { Screen } from '../components/Screen';
 import { SkeletonList } from '../components/SkeletonList';
 import { usePayouts } from '../hooks/usePayouts';
-import { formatDate } from '../utils/formatters';
+import { formatDate, formatDateTime } from '../utils/formatters';
 import { STATUS_STYLES } from '../utils/payoutText';
 
 export function PayoutHistoryScreen({ navigation }) {
@@ -17,7 +17,7 @@ export function PayoutHistoryScreen({ navigation }) {
   const renderPayout = ({ id, method, createdAt, amountCents, status }) => (
     <AmountCard
       title={method.label}
-      subtitle={formatDate(createdAt, 'ddd D MMM, h:mm a')}
+      subtitle={formatDateTime(createdAt)}
       amountCents={amountCents}
       badge={<Pill label={t(`payouts.status.${status}`)} {...STATUS_STYLES[status]} />}
       onPress={() => navigation.navigate('Payout', { payoutId: id })}

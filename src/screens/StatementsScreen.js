@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../components/Button';
 import { PeriodTabs } from '../components/earnings/PeriodTabs';
@@ -9,7 +10,6 @@ import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { SkeletonList } from '../components/SkeletonList';
 import { useShareStatement, useStatement } from '../hooks/useStatement';
-import { layout } from '../styles/layout';
 import { spacing } from '../styles/tokens';
 
 const PERIOD_KINDS = ['month', 'quarter'];
@@ -29,7 +29,7 @@ export function StatementsScreen() {
         isLoading={isSharing}
         isDisabled={!query.data || (sharing.isPending && !isSharing)}
         onPress={() => sharing.mutate({ ...selection, fileType })}
-        style={layout.fill}
+        style={styles.shareButton}
       />
     );
   }
@@ -58,3 +58,7 @@ export function StatementsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  shareButton: { flex: 1, paddingHorizontal: spacing.sm },
+});

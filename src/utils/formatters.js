@@ -35,6 +35,11 @@ export function formatTime(timestamp) {
   return formatDate(timestamp, 'h:mm\u00a0a');
 }
 
+/** "Tue 12 Jan, 2:35 pm". */
+export function formatDateTime(timestamp) {
+  return `${formatDate(timestamp, 'ddd D MMM')}, ${formatTime(timestamp)}`;
+}
+
 /** "2027-01-12" or a timestamp → "Tuesday 12 January". */
 export function formatDay(timestamp) {
   return formatDate(timestamp, 'dddd D MMMM');

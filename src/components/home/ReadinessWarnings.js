@@ -28,8 +28,8 @@ export function ReadinessWarnings({ driver }) {
   // Checks are sorted by severity. The banner states only the first, so that it reads at a glance.
   const [firstCheck] = failedChecks;
   const { name, result, values, severity, fix } = firstCheck;
-  const otherCount = failedChecks.filter((check) => check.severity === severity).length - 1;
-  const hasSingleFix = otherCount === 0 && fix;
+  const checkCount = failedChecks.filter((check) => check.severity === severity).length;
+  const hasSingleFix = checkCount === 1 && fix;
   return (
     <Banner
       tone={SEVERITY_STYLES[severity].tone}
@@ -37,7 +37,7 @@ export function ReadinessWarnings({ driver }) {
       actionLabel={
         hasSingleFix
           ? t(`readiness.fixes.${fix}`)
-          : t('home.readinessDetails', { count: otherCount })
+          : t('home.readinessDetails', { count: checkCount })
       }
       onAction={() => (hasSingleFix ? applyFix(firstCheck) : navigate('DispatchReadiness'))}
     />

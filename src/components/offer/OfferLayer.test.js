@@ -70,7 +70,7 @@ describe('a new offer', () => {
     await renderOffer();
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      'New offer. A$75.00, MEL T2 to Southbank. Pick-up is 6 min away.',
+      'New offer. A$75.00, MEL\u00a0T2 to Southbank. Pick-up is 6 min away.',
     );
   });
 
@@ -80,6 +80,15 @@ describe('a new offer', () => {
     await advanceTime(10_000);
 
     expect(adapters.offerSound.playCount).toBe(1);
+  });
+
+  test.each(['Accept', 'Decline'])('ignores a tap on %s as it appears', async (buttonName) => {
+    const { api } = await renderOnline();
+    await sendOffer(api, {}, { elapsedMs: 300 });
+
+    await pressButton(buttonName);
+
+    expect(queryAcceptButton()).toBeOnTheScreen();
   });
 
   test('vibrates', async () => {

@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useTapLock } from '../../hooks/useTapLock';
 import { spacing } from '../../styles/tokens';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
@@ -23,6 +24,8 @@ const DECLINE_SWIPE_DISTANCE = 160;
 /** Slides up when it mounts. Dragging its header down declines the offer. */
 export function OfferSheet({ offer, isAccepting, onAccept, onDecline, onLayout }) {
   const { t } = useTranslation();
+  // The buttons cover the previous screen's main button, and a tap meant for it cannot be undone.
+  const { isLocked } = useTapLock({ isInitiallyLocked: true });
   const translateY = useSharedValue(useWindowDimensions().height);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
   useEffect(() => translateY.set(withTiming(0, SLIDE_TIMING)), [translateY]);
@@ -52,12 +55,14 @@ export function OfferSheet({ offer, isAccepting, onAccept, onDecline, onLayout }
             size="large"
             label={t('offer.accept')}
             isLoading={isAccepting}
+            disabled={isLocked || isAccepting}
             onPress={onAccept}
           />
           <Button
             variant="quiet"
             label={t('offer.decline')}
             isDisabled={isAccepting}
+            disabled={isLocked || isAccepting}
             onPress={onDecline}
           />
         </View>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { colors, spacing, typography } from '../../styles/tokens';
 import { Button } from '../Button';
 import { Row } from '../Row';
@@ -11,12 +12,13 @@ const PREFIX = 'A$';
 // Also matches what is left of the prefix after a backspace, and a pasted dollar sign.
 const PREFIX_CHARACTERS = /[A$]/g;
 const MAX_LENGTH = 14;
-// Longer text would overflow a 320-point screen in the hero size.
+// Longer text would overflow the screen in the hero size.
 const MAX_HERO_LENGTH = 7;
 
 /** A large dollar input. `errorMessage` replaces the `hint` below it. */
 export function AmountInput({ text, onChangeText, hint, errorMessage, isEditable, onUseAll }) {
   const { t } = useTranslation();
+  const isHeroSize = !useIsNarrowLayout() && text.length <= MAX_HERO_LENGTH;
   useAnnouncement(errorMessage);
   return (
     <View>
@@ -35,7 +37,7 @@ export function AmountInput({ text, onChangeText, hint, errorMessage, isEditable
         placeholderTextColor={colors.placeholder}
         selectionColor={colors.primary}
         maxFontSizeMultiplier={1.15}
-        style={[styles.input, text.length > MAX_HERO_LENGTH && styles.longInput]}
+        style={[styles.input, !isHeroSize && styles.smallInput]}
       />
       <Row gap={0} style={styles.footer}>
         <Text
@@ -68,12 +70,15 @@ const styles = StyleSheet.create({
     fontSize: typography.hero.fontSize,
     letterSpacing: typography.hero.letterSpacing,
     textAlign: 'center',
+    // The underline shows that the amount can be changed.
+    borderBottomWidth: 1,
+    borderBottomColor: colors.primary,
     // The caret shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  longInput: { fontSize: typography.display.fontSize },
-  footer: { justifyContent: 'center', marginTop: -spacing.xs },
+  smallInput: { fontSize: typography.display.fontSize },
+  footer: { justifyContent: 'center' },
   hint: { flexShrink: 1 },
   useAllButton: { paddingHorizontal: spacing.sm },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../styles/tokens';
-import { formatDate } from '../../utils/formatters';
+import { formatDateTime } from '../../utils/formatters';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
@@ -31,7 +31,7 @@ export function PayoutTimeline({ payout }) {
   const steps = listSteps(t, payout);
   return steps.map(({ title, at, estimate, icon }, index) => {
     const isLast = index === steps.length - 1;
-    const caption = at ? formatDate(at, 'ddd D MMM, h:mm a') : estimate;
+    const caption = at ? formatDateTime(at) : estimate;
     return (
       <View key={title} accessible aria-disabled={!at} style={styles.step}>
         <View style={styles.rail}>

@@ -23,7 +23,7 @@ function MethodFooter({ method, isDefault, onRemove }) {
   return (
     <Row style={styles.footer}>
       {isDefault ? <Pill label={t('payouts.default')} /> : null}
-      <Text variant="caption" numberOfLines={2} style={styles.account}>
+      <Text variant="caption" numberOfLines={3} style={styles.account}>
         {details}
       </Text>
       <Button

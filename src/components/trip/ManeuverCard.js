@@ -13,6 +13,8 @@ import { ManeuverIcon } from './ManeuverIcon';
 
 const LANE_GUIDE_METERS = 800;
 const FOLLOWING_MANEUVER_METERS = 1000;
+// Further from the next maneuver, the one after it is only a distraction.
+const FOLLOWING_PREVIEW_METERS = 2000;
 
 function useManeuverTitle(maneuver) {
   const { t } = useTranslation();
@@ -58,6 +60,7 @@ export function ManeuverCard({ progress: { nextManeuver, followingManeuver, mete
     metersToManeuver <= LANE_GUIDE_METERS;
   const hasFollowing =
     followingManeuver &&
+    metersToManeuver <= FOLLOWING_PREVIEW_METERS &&
     followingManeuver.offsetMeters - nextManeuver.offsetMeters <= FOLLOWING_MANEUVER_METERS;
 
   return (

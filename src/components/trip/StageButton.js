@@ -1,16 +1,14 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../hooks/useAdapters';
+import { useTapLock } from '../../hooks/useTapLock';
 import { enqueueNextStage } from '../../services/trip/stageQueue';
 import { colors, radii } from '../../styles/tokens';
 import { Button } from '../Button';
 import { Row } from '../Row';
 
 const STATUSES = ['en_route', 'arrived', 'on_board'];
-// The label changes at once, so the second tap of a double tap would skip a stage.
-const DOUBLE_TAP_MS = 700;
 
 function StageProgress({ status }) {
   const { t } = useTranslation();
@@ -32,16 +30,11 @@ function StageProgress({ status }) {
 export function StageButton({ order }) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
-  const [isLocked, setIsLocked] = useState(false);
-
-  useEffect(() => {
-    if (!isLocked) return undefined;
-    const timer = setTimeout(() => setIsLocked(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [isLocked]);
+  // The label changes at once, so the second tap of a double tap would skip a stage.
+  const { isLocked, lockTaps } = useTapLock({ isInitiallyLocked: false });
 
   function handlePress() {
-    setIsLocked(true);
+    lockTaps();
     haptics.play('success');
     return enqueueNextStage(order);
   }
