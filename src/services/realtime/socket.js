@@ -7,7 +7,13 @@ import { refreshTokens } from '../api/apiClient';
 import { ApiError } from '../api/apiError';
 import { reportError } from '../errorReporting';
 import { getCredentials } from '../session/credentials';
-import { endSession, isSignedIn, onSessionEnd, SESSION_END_CODES, sessionStore } from '../session/session';
+import {
+  endSession,
+  isSignedIn,
+  onSessionEnd,
+  SESSION_END_CODES,
+  sessionStore,
+} from '../session/session';
 import { DRIVER_EVENT_NAMES, receiveDriverEvents } from './driverEvents';
 
 /** `connecting` (the first attempt), `connected`, `reconnecting`, or `offline` (no network). */

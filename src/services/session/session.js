@@ -3,7 +3,12 @@ import { createStore } from '../../utils/createStore';
 import { shareInFlight } from '../../utils/shareInFlight';
 import { reportError, subscribeIsolated } from '../errorReporting';
 import { restoreServerClock } from '../serverClock';
-import { closeQueryCache, deleteQueryCache, openQueryCache, queryClient } from '../storage/queryClient';
+import {
+  closeQueryCache,
+  deleteQueryCache,
+  openQueryCache,
+  queryClient,
+} from '../storage/queryClient';
 import { queryKeys } from '../storage/queryKeys';
 import { deleteCredentials, loadCredentials, saveCredentials } from './credentials';
 
