@@ -28,7 +28,12 @@ export function Chip({ label, isSelected, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,

@@ -39,7 +39,7 @@ export function Header({ title, hasBackButton }) {
 const styles = StyleSheet.create({
   header: {
     minHeight: sizes.header,
-    paddingTop: spacing.xs,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.gutter,
   },
   backButton: { marginLeft: -spacing.md },

@@ -1,22 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  buildEarnings,
-  FakeApiError,
-  pressButton,
-  renderApp,
-} from '../../testSupport';
+import { advanceTime, buildEarnings, pressButton, renderApp } from '../../testSupport';
 
 const QUERY_RETRY_DELAY_MS = 1000;
 
 /** Renders Home after `route` has failed. From then on the route returns `body`. */
 async function renderAfterFailure(route, body) {
   const { api } = await renderApp({
-    arrange: (environment) =>
-      environment.api.setHandler(route, () => {
-        throw new FakeApiError(503, 'service_unavailable');
-      }),
+    arrange: (environment) => environment.api.setError(route, 503, 'service_unavailable'),
   });
   await advanceTime(2 * QUERY_RETRY_DELAY_MS);
   api.setHandler(route, () => body);

@@ -39,5 +39,5 @@ export function ReservationsScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  segments: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  segments: { marginHorizontal: spacing.gutter, marginTop: spacing.xs, marginBottom: spacing.sm },
 });

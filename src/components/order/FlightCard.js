@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useServerTime } from '../../hooks/useServerTime';
 import { spacing } from '../../styles/tokens';
 import { formatDuration, formatTime } from '../../utils/formatters';
@@ -16,8 +17,9 @@ const MS_PER_MINUTE = 60_000;
 
 function FlightField({ label, value, color = 'text', isSuperseded }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View accessible>
+    <View accessible style={isNarrow && styles.gridField}>
       <Text variant="caption">{label}</Text>
       <Text
         variant="bodyStrong"
@@ -84,6 +86,8 @@ export function FlightCard({ flight, bookedTerminal }) {
 }
 
 const styles = StyleSheet.create({
+  // Two fields a row, with room for the gap between them.
+  gridField: { flexGrow: 1, flexBasis: '40%' },
   card: { gap: spacing.md },
   wrapping: { flexWrap: 'wrap' },
   flightName: { flexShrink: 1 },

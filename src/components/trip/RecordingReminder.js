@@ -41,6 +41,7 @@ export function RecordingReminder({ orderId }) {
         label={t(`trip.recording.${action}`)}
         accessibilityLabel={t(`trip.recording.${action}Label`)}
         onPress={toggleSkipped}
+        style={styles.button}
       />
     </Row>
   );
@@ -48,5 +49,6 @@ export function RecordingReminder({ orderId }) {
 
 const styles = StyleSheet.create({
   reminder: { paddingLeft: spacing.md, borderRadius: radii.tile },
+  button: { maxWidth: '36%', paddingHorizontal: spacing.md },
   message: { paddingVertical: spacing.xs },
 });

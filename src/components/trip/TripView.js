@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { colors, spacing } from '../../styles/tokens';
 import { formatStopName } from '../../utils/orderText';
@@ -21,7 +22,8 @@ const MIN_TALL_WINDOW_HEIGHT = 740;
 export function TripView({ order, needsSettlement }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const isShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const isCompact = useIsNarrowLayout() || isShort;
   const [cameraMode, setCameraMode] = useState('following');
   const [mapArea, setMapArea] = useState({ y: 0, height: 0 });
   const [sheetHeight, setSheetHeight] = useState(0);

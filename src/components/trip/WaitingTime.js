@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useServerTime } from '../../hooks/useServerTime';
 import { spacing } from '../../styles/tokens';
 import { formatCountdown, formatCurrency, formatTime } from '../../utils/formatters';
@@ -11,11 +12,12 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 
 function Figure({ label, value, isHighlighted }) {
+  const isNarrow = useIsNarrowLayout();
   return (
     <Card accessible variant={isHighlighted ? 'highlight' : 'default'} style={styles.figure}>
       <Text variant="caption">{label}</Text>
       <Text
-        variant="title"
+        variant={isNarrow ? 'heading' : 'title'}
         weight="extrabold"
         color={isHighlighted ? 'primaryLight' : 'text'}
         isTabular
@@ -80,5 +82,5 @@ export function WaitingPill({ waiting }) {
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'stretch' },
-  figure: { flex: 1, paddingVertical: spacing.md },
+  figure: { flex: 1, justifyContent: 'space-between', padding: spacing.md },
 });
