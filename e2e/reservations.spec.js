@@ -135,6 +135,20 @@ test('an order cancelled while offline is gone and explained on reconnect', asyn
   ).toBeVisible();
 });
 
+test('a toast does not take a tap from the control beneath it', async ({ page, driver }) => {
+  const order = await createArrivalOrder('13:45');
+  await signIn(page, driver);
+  await openTab(page, 'Reservations');
+  await clickReserve(page, order);
+  await expect(page.getByText(/^Reserved/)).toBeInViewport({ ratio: 1 });
+  const scheduleTab = page.getByRole('tab', { name: 'My schedule' });
+
+  // Without `force`, Playwright would wait for the toast to leave.
+  await scheduleTab.click({ force: true, delay: 500 });
+
+  await expect(scheduleTab).toHaveAttribute('aria-selected', 'true');
+});
+
 test('a cancelled flight puts the open order on hold', async ({ page, driver }) => {
   const order = await createArrivalOrder('13:45');
   await signIn(page, driver);

@@ -36,5 +36,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.borderStrong,
     boxShadow: `0 8px 24px ${colors.scrim}`,
+    // A toast that slides over a control must not take its tap.
+    pointerEvents: 'none',
   },
 });
