@@ -53,7 +53,9 @@ test('acceptance 04: of two drivers who accept, one gets the trip', async ({
   await signIn(secondPage, await createDriver({ name: 'Driver Two' }));
   await Promise.all(pages.map(goOnline));
   const order = await createOrder();
-  await Promise.all(pages.map((phone) => expect(getOfferSheet(phone)).toBeVisible()));
+  await Promise.all(
+    pages.map((phone) => expect(phone.getByRole('button', { name: 'Accept' })).toBeEnabled()),
+  );
 
   const outcomes = await Promise.all(
     pages.map(async (phone) => {
