@@ -18,13 +18,14 @@ function findLocalNetworkAddress() {
   process.exit(1);
 }
 
-const apiUrl = `http://${isForDevice ? findLocalNetworkAddress() : '127.0.0.1'}:${apiPort}`;
+const host = isForDevice ? findLocalNetworkAddress() : '127.0.0.1';
+const apiUrl = `http://${host}:${apiPort}`;
 const metroArguments = isForDevice ? '--dev-client --lan' : 'dev --dev-client --localhost';
 
 prepareServer();
 console.log(
   isForDevice
-    ? `Open the development build on your phone, and connect to port ${metroPort}. API: ${apiUrl}`
+    ? `Open the development build on your phone, and enter the URL http://${host}:${metroPort}`
     : `Open http://localhost:${metroPort} and sign in with a driver from dev/accounts.json.`,
 );
 runCommands([
