@@ -4,7 +4,7 @@ import pytest
 
 from landside.clock import get_current_time
 from landside.locations.store import save_fixes
-from landside.sockets import server
+from landside.sockets import namespace, server
 from landside.sockets.connection import MAX_EVENTS_PER_WINDOW
 from tests.support.api_clients import NEAR_AIRPORT
 from tests.support.auth import log_in
@@ -117,3 +117,11 @@ def test_event_past_the_rate_limit_is_refused(driver, connect):
         phone.emit("location", {})
 
     assert phone.call("online", {"online": True})["code"] == "rate_limited"
+
+
+def test_handshake_that_gets_no_thread_in_time_is_refused_as_unavailable(
+    driver, connect, monkeypatch
+):
+    monkeypatch.setattr(namespace, "THREAD_WAIT_TIMEOUT_SECONDS", 0)
+
+    assert connect(driver.token).refusal_code == "service_unavailable"

@@ -6,7 +6,7 @@ from functools import partial
 from typing import Any, TypeVar
 
 import socketio
-from anyio import CapacityLimiter, to_thread
+from anyio import CapacityLimiter, fail_after, to_thread
 from pydantic import BaseModel, ValidationError
 from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
 
@@ -27,6 +27,8 @@ from landside.sockets.connection import RATE_WINDOW_SECONDS, Connection
 
 # Sockets get their own few threads, so that HTTP keeps answering while a whole fleet reconnects.
 THREAD_COUNT = 2
+# A socket cannot read a pong while its handler waits, and is dropped without notice after 30 s.
+THREAD_WAIT_TIMEOUT_SECONDS = 20
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
 ResultT = TypeVar("ResultT")
@@ -41,7 +43,10 @@ def parse_payload(model: type[ModelT], payload: object) -> ModelT:
 
 async def run_in_thread(function: Callable[[], ResultT], limiter: CapacityLimiter) -> ResultT:
     try:
-        return await to_thread.run_sync(function, limiter=limiter)
+        with fail_after(THREAD_WAIT_TIMEOUT_SECONDS):
+            return await to_thread.run_sync(function, limiter=limiter)
+    except TimeoutError:
+        raise ServiceUnavailableError("no thread is free for this socket") from None
     except OUTAGE_ERRORS:
         raise ServiceUnavailableError("PostgreSQL or Redis is unavailable") from None
 

@@ -5,12 +5,13 @@ from redis.asyncio.retry import Retry
 from redis.backoff import ConstantBackoff
 
 from landside.events.publisher import get_channel_name
+from landside.sockets.rooms import RoomIndex
 
 RESUBSCRIBE_INTERVAL_SECONDS = 1
 CANCEL_RETRY_SECONDS = 0.1
 
 
-class RedisSubscription(socketio.AsyncRedisManager):
+class RedisSubscription(socketio.AsyncRedisManager, RoomIndex):
     """Receives the events that any process publishes. The library's manager cannot be closed."""
 
     def __init__(self, redis_url: str) -> None:
