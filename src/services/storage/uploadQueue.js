@@ -11,7 +11,8 @@ const REJECTION_STATUSES = [404, 409, 413, 415, 422];
 
 /** Whether the server refused the request itself, so that repeating it cannot succeed. */
 export function isRejection(error) {
-  return REJECTION_STATUSES.includes(error.status);
+  // A response with no error code comes from a proxy, and says nothing about the request.
+  return REJECTION_STATUSES.includes(error.status) && error.code !== 'unknown_error';
 }
 
 /**

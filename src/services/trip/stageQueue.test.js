@@ -107,6 +107,15 @@ describe('replay', () => {
     expect(api.getRequests(STAGE_ROUTE)).toHaveLength(2);
   });
 
+  test('keeps a request that a proxy answers with 404', async () => {
+    const { api } = await startTripServices({ arrange: arrangeTrip() });
+    api.setError(STAGE_ROUTE, 404, undefined);
+
+    await advanceStage();
+
+    expect(stageRequestsStore.getState()).toHaveLength(1);
+  });
+
   test('drops a request that the server rejects', async () => {
     const { api } = await startTripServices({ arrange: arrangeTrip() });
     api.setError(STAGE_ROUTE, 409, 'invalid_stage');
