@@ -585,7 +585,12 @@ def upgrade() -> None:
             "driver_id", "idempotency_key", name=op.f("uq_payouts_driver_id_idempotency_key")
         ),
     )
-    op.create_index(op.f("ix_payouts_batch_id"), "payouts", ["batch_id"], unique=False)
+    op.create_index(
+        op.f("ix_payouts_batch_id_created_at_id"),
+        "payouts",
+        ["batch_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_payouts_created_at_id"), "payouts", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_payouts_driver_id_created_at_id"),

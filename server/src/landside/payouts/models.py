@@ -95,6 +95,7 @@ class Payout(Base):
         CheckConstraint("fee_cents >= 0 AND amount_cents > fee_cents", name="amount_exceeds_fee"),
         Index(None, "driver_id", "created_at", "id"),
         Index(None, "status", "created_at", "id"),
+        Index(None, "batch_id", "created_at", "id"),
         Index(None, "created_at", "id"),
         Index(
             "ix_payouts_due",
@@ -120,7 +121,7 @@ class Payout(Base):
     failed_at: Mapped[datetime | None]
     failure_reason: Mapped[str | None]
 
-    batch_id: Mapped[UUID | None] = mapped_column(ForeignKey("payout_batches.id"), index=True)
+    batch_id: Mapped[UUID | None] = mapped_column(ForeignKey("payout_batches.id"))
     # Set on a card payout until the gateway reports its outcome.
     next_attempt_at: Mapped[datetime | None]
 
