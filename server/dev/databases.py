@@ -17,6 +17,7 @@ from landside.config import DatabaseSettings
 from landside.models import metadata
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
+REDIS_KEY_PATTERNS = ("LIMITS:*", "positions:*", "traffic:*")
 
 
 def replace_url_path(url: str, path: str | int) -> str:
@@ -88,3 +89,10 @@ def delete_all_rows(engine: Engine) -> None:
         connection.execute(text("SET LOCAL session_replication_role = replica"))
         for table in metadata.tables.values():
             connection.execute(table.delete())
+
+
+def delete_own_redis_keys(client: redis.Redis) -> None:
+    """Leave other keys alone: a developer's Redis can hold another project's data."""
+    for pattern in REDIS_KEY_PATTERNS:
+        for key in client.scan_iter(pattern):
+            client.delete(key)

@@ -7,7 +7,7 @@ from fastapi import APIRouter
 from sqlalchemy import update
 
 from dev.accounts import DriverAccount
-from dev.databases import delete_all_rows
+from dev.databases import delete_all_rows, delete_own_redis_keys
 from dev.seed import seed_airports, seed_api_keys, seed_driver
 from landside.context import Context
 from landside.drivers.responses import build_driver_response
@@ -21,9 +21,7 @@ e2e_router = APIRouter()
 def reset_data(context: Context) -> None:
     """Leave only the airports and API keys."""
     delete_all_rows(context.engine)
-    for pattern in ("LIMITS*", "positions:*"):
-        for key in context.redis.scan_iter(pattern):
-            context.redis.delete(key)
+    delete_own_redis_keys(context.redis)
     with context.begin_transaction() as session:
         seed_airports(session)
         seed_api_keys(session)

@@ -3,7 +3,13 @@ import time_machine
 from fastapi.testclient import TestClient
 
 from dev.adapters import create_fake_adapters
-from dev.databases import check_redis, create_temporary_database, delete_all_rows, replace_url_path
+from dev.databases import (
+    check_redis,
+    create_temporary_database,
+    delete_all_rows,
+    delete_own_redis_keys,
+    replace_url_path,
+)
 from dev.settings import load_development_settings
 from landside.auth.passwords import password_context
 from landside.context import create_context
@@ -64,7 +70,7 @@ def clock():
 def context(settings, clock, tmp_path):
     context = create_context(settings, create_fake_adapters(settings, tmp_path))
     delete_all_rows(context.engine)
-    context.redis.flushdb()
+    delete_own_redis_keys(context.redis)
     yield context
     context.close()
 
