@@ -23,6 +23,11 @@ async function receiveOffer(page, driver) {
   return order;
 }
 
+async function waitForPosition(driver) {
+  const fetchSession = async () => (await operator.get(`/operator/drivers/${driver.id}`)).session;
+  await expect.poll(async () => (await fetchSession()).lastLocation).not.toBeNull();
+}
+
 async function fetchOffers(order) {
   const { offers } = await operator.get(`/operator/orders/${order.id}`);
   return offers;
@@ -49,9 +54,12 @@ test('acceptance 04: of two drivers who accept, one gets the trip', async ({
   driver,
 }) => {
   const pages = [page, secondPage];
+  const secondDriver = await createDriver({ name: 'Driver Two' });
   await signIn(page, driver);
-  await signIn(secondPage, await createDriver({ name: 'Driver Two' }));
+  await signIn(secondPage, secondDriver);
   await Promise.all(pages.map(goOnline));
+  // A batch goes only to the drivers whose first position the server has stored.
+  await Promise.all([driver, secondDriver].map(waitForPosition));
   const order = await createOrder();
   await Promise.all(
     pages.map((phone) => expect(phone.getByRole('button', { name: 'Accept' })).toBeEnabled()),
