@@ -12,17 +12,19 @@ const MAX_STEP_SECONDS = 5;
 
 const storedPosition = createStoredValue({ key: 'fake.position', version: 1, defaultValue: null });
 
+/** Returns the next position, with the `offsetMeters` along the route that it has reached. */
 function calculateNextPosition(position, { route, offsetMeters }, speedMps, elapsedSeconds) {
   const stepMeters = speedMps * elapsedSeconds;
   const routePose = getPoseAtOffset(route, offsetMeters);
   const gapMeters = measureDistance(position, routePose);
   if (gapMeters > ON_ROUTE_METERS + stepMeters) {
     const heading = measureHeading(position, routePose);
-    return { ...translatePoint(position, stepMeters, heading), heading, speedMps };
+    return { ...translatePoint(position, stepMeters, heading), heading, speedMps, offsetMeters };
   }
   const nextMeters = Math.min(offsetMeters + stepMeters, route.distanceMeters);
   const isAtEnd = route.distanceMeters - offsetMeters < 1;
-  return { ...getPoseAtOffset(route, nextMeters), speedMps: isAtEnd ? 0 : speedMps };
+  const pose = getPoseAtOffset(route, nextMeters);
+  return { ...pose, speedMps: isAtEnd ? 0 : speedMps, offsetMeters: nextMeters };
 }
 
 /**
@@ -32,6 +34,8 @@ function calculateNextPosition(position, { route, offsetMeters }, speedMps, elap
 export function startRouteDriving(location) {
   let speedFactor = 1;
   let movedAtMs = Date.now();
+  // Guidance's offset stands still while it rejects a fix, so the vehicle keeps its own.
+  const drivenMetersByRoute = new WeakMap();
 
   location.setMotion((position) => {
     const elapsedSeconds = Math.min((Date.now() - movedAtMs) / 1000, MAX_STEP_SECONDS);
@@ -42,7 +46,15 @@ export function startRouteDriving(location) {
 
     const isBraking = snapshot.progress.metersToManeuver < BRAKING_METERS;
     const speedMps = (isBraking ? TURNING_SPEED_MPS : CRUISING_SPEED_MPS) * speedFactor;
-    const nextPosition = calculateNextPosition(position, snapshot, speedMps, elapsedSeconds);
+    const { route } = snapshot;
+    const startMeters = Math.max(snapshot.offsetMeters, drivenMetersByRoute.get(route) ?? 0);
+    const { offsetMeters, ...nextPosition } = calculateNextPosition(
+      position,
+      { route, offsetMeters: startMeters },
+      speedMps,
+      elapsedSeconds,
+    );
+    drivenMetersByRoute.set(route, offsetMeters);
     storedPosition.write({ lat: nextPosition.lat, lng: nextPosition.lng });
     return { ...position, ...nextPosition };
   });
